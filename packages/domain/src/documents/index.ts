@@ -1,0 +1,2 @@
+export * from './document-rules.ts';
+export * from './document.ts';

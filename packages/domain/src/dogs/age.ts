@@ -1,0 +1,79 @@
+import { differenceInMonths } from 'date-fns/differenceInMonths';
+import { addSpan, dateOf, daysBetween, type Day } from '../common/day.ts';
+import { limits } from '../common/limits.ts';
+import { optionalText } from '../common/text.ts';
+
+const OLDEST_YEARS = 30;
+const DAYS_PER_MONTH = 30;
+const WEEKS_SHOWN_AS_WEEKS = 16;
+
+const AGE_PART =
+  /(\d+(?:[.,]\d+)?|\.\d+)[\s-]*(years?|yrs?|y\/o|yo|y|months?|mths?|mons?|mos?|m|weeks?|wks?|w|days?|d)(?![a-z])/g;
+const FILLER = /\b(about|around|approx|approximately|est|and|old)\b|[\s~.,&]/g;
+
+/** The length of an age such as `9 years 2 months.`, or null for other text such as `senior`. */
+function readAgeSpan(typed: string): { months: number; days: number } | null {
+  const text = typed.toLowerCase().replace(/\s*(½|\b1\/2)/, '.5');
+  const parts = [...text.matchAll(AGE_PART)];
+  if (parts.length === 0 || text.replace(AGE_PART, ' ').replace(FILLER, '') !== '') return null;
+
+  const total = (initial: string) =>
+    parts
+      .filter(([, , unit]) => unit?.startsWith(initial))
+      .reduce((sum, [, amount = '']) => sum + Number(amount.replace(',', '.')), 0);
+  const months = total('y') * 12 + total('m');
+  const days = (months % 1) * DAYS_PER_MONTH + total('w') * 7 + total('d');
+  return { months: Math.floor(months), days: Math.round(days) };
+}
+
+export const ageTextSchema = optionalText(limits.shortText).superRefine((typed, context) => {
+  if (typed === null) return;
+  const span = readAgeSpan(typed);
+  if (/^[\d.,]*\d\.?$/.test(typed)) {
+    context.addIssue(`Add a unit: ${typed} weeks, ${typed} months or ${typed} years.`);
+  } else if (span && span.months + span.days / DAYS_PER_MONTH > OLDEST_YEARS * 12) {
+    context.addIssue(`That is over ${OLDEST_YEARS} years. Check the number and its unit.`);
+  }
+});
+
+/** The birth date that an age implies, counted back from the day it was typed. */
+export function estimateBirthDate(ageText: string, typedOn: Day): Day | null {
+  const span = readAgeSpan(ageText);
+  return span && addSpan(typedOn, { months: -span.months, days: -span.days });
+}
+
+export interface Aged {
+  birthDate: Day | null;
+  ageText: string | null;
+}
+
+/** Keeps the two in step: a typed age sets the birth date, and a real birth date retires the age. */
+export function alignAge<Fields extends Partial<Aged>>(fields: Fields, typedOn: Day): Fields {
+  if (fields.birthDate) return { ageText: null, ...fields };
+  const birthDate = fields.ageText ? estimateBirthDate(fields.ageText, typedOn) : null;
+  return birthDate ? { ...fields, birthDate } : fields;
+}
+
+export interface Age {
+  count: number;
+  unit: 'day' | 'week' | 'month' | 'year';
+  /** The birth date was counted back from a typed age, so the age is shown as "about". */
+  estimated: boolean;
+}
+
+/** A dog's age in the unit that people would say it in, or null with no birth date. */
+export function ageOn({ birthDate, ageText }: Aged, today: Day): Age | null {
+  if (!birthDate) return null;
+  const estimated = ageText !== null && readAgeSpan(ageText) !== null;
+  const days = Math.max(0, daysBetween(birthDate, today));
+  if (days < 14) return { count: days, unit: 'day', estimated };
+  const weeks = Math.floor(days / 7);
+  if (weeks <= WEEKS_SHOWN_AS_WEEKS) return { count: weeks, unit: 'week', estimated };
+
+  // An estimate rounds to the nearest month; a known birthday counts whole ones.
+  const countedTo = estimated ? addSpan(today, { days: DAYS_PER_MONTH / 2 }) : today;
+  const months = differenceInMonths(dateOf(countedTo), dateOf(birthDate));
+  return months < 24
+    ? { count: months, unit: 'month', estimated }
+    : { count: Math.floor(months / 12), unit: 'year', estimated };
+}

@@ -1,0 +1,91 @@
+import { omit, pickBy } from 'es-toolkit/object';
+import type { z } from 'zod';
+import type { Instant } from '../common/day.ts';
+import { derivedId } from '../common/ids.ts';
+import { createdClocks, isUnwritten, stampField, writtenSince } from '../common/last-write.ts';
+import { invalidFields } from '../common/refusal.ts';
+import { momentOf, type WriteContext } from '../common/write.ts';
+import type { DogFile, FileChange } from '../dogs/dog-file.ts';
+import {
+  missingDogName,
+  type dogPatchSchema,
+  type finishIntakeSchema,
+} from '../dogs/dog-inputs.ts';
+import type { Dog } from '../dogs/dog.ts';
+import { editProfile, profileIn } from '../dogs/profile-rules.ts';
+import { addRecord } from '../medical/record-rules.ts';
+import { fitsInDraft, tooManyAnswers, type IntakeProgress } from './progress.ts';
+
+type FinishBody = z.output<typeof finishIntakeSchema>;
+
+function mergeProgress(draft: Dog, progress: IntakeProgress, at: Instant): Dog {
+  let dog = draft;
+  const wins = (clock: string) => {
+    const won = !writtenSince(dog, clock, null, at);
+    if (won) dog = stampField(dog, clock, at);
+    return won;
+  };
+  const newer = pickBy(progress.answers, (_, answer) => wins(`answers.${answer}`));
+  const answers = { ...draft.intake?.answers, ...newer } as IntakeProgress['answers'];
+  if (!fitsInDraft(answers)) throw invalidFields({ 'intake.answers': tooManyAnswers });
+  const step = wins('step') ? progress.step : (draft.intake?.step ?? progress.step);
+  return { ...dog, intake: { step, answers } };
+}
+
+/** A late save changes nothing once the dog is finished. */
+export function saveDraft(
+  file: DogFile,
+  body: z.output<typeof dogPatchSchema>,
+  context: WriteContext,
+): FileChange {
+  if (!file.dog.draft) return { file };
+  const { dog } = editProfile(file, body, context).file;
+  const { at } = momentOf(body, context);
+  return { file: { ...file, dog: body.intake ? mergeProgress(dog, body.intake, at) : dog } };
+}
+
+function addIntakeRecords(file: DogFile, body: FinishBody, context: WriteContext): DogFile {
+  const { updatedAt, today, records = [] } = body;
+  return records.reduce((grown, entry, position) => {
+    const id = entry.id ?? derivedId(file.dog.id, `record ${position}`);
+    const twin = file.records.find(
+      (record) =>
+        record.type === entry.type &&
+        record.date === entry.date &&
+        record.name === (entry.name ?? null) &&
+        record.result === (entry.result ?? null),
+    );
+    if (grown.deletedIds.includes(id) || twin?.id === id) return grown;
+    if (twin) return { ...grown, mergedIds: { ...grown.mergedIds, [id]: twin.id } };
+    return addRecord(grown, { ...entry, id, updatedAt, today }, context).file;
+  }, file);
+}
+
+/** The first finish stands. A second adds only what the first left out, and hears what differed. */
+function finishAgain(file: DogFile, body: FinishBody, context: WriteContext): FileChange {
+  const { dog } = file;
+  const differing = pickBy(
+    profileIn(body, context),
+    (value, field) => value !== dog[field] && !isUnwritten(dog, field, value),
+  );
+  const additions = pickBy(differing, (_, field) =>
+    // A typed age would mark the first finish's real birth date as an estimate.
+    field === 'ageText' && dog.birthDate ? false : isUnwritten(dog, field, dog[field]),
+  );
+  return {
+    file: addIntakeRecords({ ...file, dog: { ...dog, ...additions } }, body, context),
+    lostFields: Object.keys(differing).filter((field) => !(field in additions)),
+  };
+}
+
+export function finishIntake(file: DogFile, body: FinishBody, context: WriteContext): FileChange {
+  if (!file.dog.draft) return finishAgain(file, body, context);
+  const dog: Dog = {
+    ...omit(file.dog, ['intake', 'editedAt']),
+    ...profileIn(body, context),
+    ...createdClocks(momentOf(body, context).at),
+    draft: false,
+  };
+  if (!dog.name) throw invalidFields({ name: missingDogName });
+  return { file: addIntakeRecords({ ...file, dog }, body, context) };
+}

@@ -1,0 +1,2 @@
+export * from './draft-rules.ts';
+export * from './progress.ts';

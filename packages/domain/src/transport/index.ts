@@ -1,0 +1,2 @@
+export * from './run-rules.ts';
+export * from './run.ts';
