@@ -1,0 +1,2 @@
+export * from './http/http-api.ts';
+export type { Reply } from './http/reply.ts';
