@@ -1,5 +1,6 @@
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { createHash } from 'node:crypto';
+import { once } from 'node:events';
 import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
@@ -7,17 +8,31 @@ import { dirname, join } from 'node:path';
 
 export const root = join(import.meta.dirname, '..');
 
-export const expoEnvironment = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+const stopSignals = ['SIGINT', 'SIGTERM'];
 
-export function run(command, { cwd = '.', env } = {}) {
-  const { status } = spawnSync(command, {
+/** Runs a program to its end. If it fails or is stopped, this process ends too. */
+export async function run(program, args, { cwd = '.', env, shell } = {}) {
+  const child = spawn(program, args, {
     cwd: join(root, cwd),
     env: { ...process.env, ...env },
-    shell: true,
-    stdio: 'inherit',
+    shell,
+    // All progress goes to stderr, since callers of `npm pack` read its stdout.
+    stdio: ['inherit', process.stderr, 'inherit'],
   });
-  if (status !== 0) process.exit(status ?? 1);
+  const passOn = (signal) => child.kill(signal);
+  for (const signal of stopSignals) process.on(signal, passOn);
+  const [status] = await once(child, 'exit');
+  for (const signal of stopSignals) process.off(signal, passOn);
+  if (status !== 0 || child.killed) process.exit(status ?? 1);
 }
+
+export const runScript = (name) => run(process.execPath, [`scripts/${name}.js`]);
+
+export const runExpo = (args, env) =>
+  run(process.execPath, [join(root, 'node_modules/expo/bin/cli'), ...args], {
+    cwd: 'apps/mobile',
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+  });
 
 function addToHash(hash, path) {
   if (statSync(join(root, path)).isFile()) {
@@ -30,15 +45,15 @@ function addToHash(hash, path) {
 }
 
 /** Does `work` unless it has already been done for these `inputs`. */
-export function step({ title, inputs, stamp }, work) {
+export async function step({ title, inputs, stamp }, work) {
   const hash = createHash('sha256').update(process.versions.modules);
   for (const input of inputs) addToHash(hash, input);
   const fingerprint = hash.digest('hex');
   const stampPath = join(root, stamp);
   if (existsSync(stampPath) && readFileSync(stampPath, 'utf8') === fingerprint) return;
 
-  console.log(`▸ ${title}`);
-  work();
+  console.error(`▸ ${title}`);
+  await work();
   mkdirSync(dirname(stampPath), { recursive: true });
   writeFileSync(stampPath, fingerprint);
 }

@@ -1,0 +1,8 @@
+import { runScript } from './steps.js';
+
+// `prepare` is the one script that npm runs both for `npm pack` and for an install from git. It
+// also runs after a plain install, which needs no build; only then is this variable missing.
+if (process.env.npm_package_resolved) {
+  await runScript('build-web');
+  await runScript('build-server');
+}
