@@ -1,0 +1,72 @@
+import {
+  byDogName,
+  compareText,
+  foldText,
+  isDogCommand,
+  summarize,
+  type DogSummary,
+} from '@dogear/domain';
+import { isEqual } from 'es-toolkit/predicate';
+import type { Phone } from './phone.ts';
+import { Projection } from './projection.ts';
+import type { QueueEntry } from './state.ts';
+
+/** The old value where nothing changed, so that screens which read it do not draw again. */
+const unlessEqual = <Value>(shown: Value, next: Value) => (isEqual(shown, next) ? shown : next);
+
+export const dogIdsIn = (entries: Pick<QueueEntry, 'command'>[]) =>
+  entries.flatMap(({ command }) => (isDogCommand(command) ? [command.dogId] : []));
+
+function projectDogs({ store, copy }: Phone, projection: Projection, dogIds: string[]) {
+  const shown = store.getState();
+  const files = new Map(shown.files);
+  const changed = new Map<string, DogSummary | undefined>();
+  for (const id of new Set(dogIds)) {
+    const slot = projection.dog(id);
+    let summary: DogSummary | undefined = copy.dogs.get(id);
+    if (typeof slot === 'object') {
+      files.set(id, unlessEqual(files.get(id) ?? slot, slot));
+      summary = summarize(slot);
+    } else {
+      files.delete(id);
+      if (slot) summary = undefined;
+    }
+    const before = shown.dogsById.get(id);
+    if (!isEqual(before, summary && before ? { ...before, ...summary } : summary)) {
+      changed.set(id, summary);
+    }
+  }
+  if (changed.size === 0) return { files };
+
+  const dogsById = new Map(shown.dogsById);
+  const dogs = shown.dogs.filter(({ id }) => !changed.has(id));
+  for (const [id, summary] of changed) {
+    if (summary) dogs.push(summary);
+    if (summary) dogsById.set(id, summary);
+    else dogsById.delete(id);
+  }
+  // The list is in order but for its tail, so this sort is one pass.
+  return { files, dogsById, dogs: dogs.sort(byDogName) };
+}
+
+/** Shows the server's copy with the queue over it. Of the dogs, only those named are looked at again. */
+export function publish(phone: Phone, dogIds: string[], queue = phone.queue.all()): void {
+  const shown = phone.store.getState();
+  const team = phone.copy.team();
+  const projection = new Projection(phone).replay(queue);
+  const fosters = projection
+    .allFosters()
+    .map((foster) => ({ foster, key: `${foldText(foster.name)} ${foster.id}` }))
+    .sort((a, b) => compareText(a.key, b.key))
+    .map(({ foster }) => foster);
+  const runs = projection.allRuns().sort((a, b) => compareText(a.date + a.id, b.date + b.id));
+  const member = team?.members.find(({ uid }) => uid === shown.member.uid) ?? shown.member;
+
+  phone.store.setState({
+    ...(dogIds.length > 0 && projectDogs(phone, projection, dogIds)),
+    fosters: unlessEqual(shown.fosters, fosters),
+    runs: unlessEqual(shown.runs, runs),
+    member: unlessEqual(shown.member, member),
+    team,
+  });
+}

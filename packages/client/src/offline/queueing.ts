@@ -1,0 +1,62 @@
+import { subjectOf, type Command } from '@dogear/domain';
+import { subjectOfEdit, toEntry, type Edit } from './edit.ts';
+import { loadFiles } from './load-files.ts';
+import type { Phone } from './phone.ts';
+import { Projection } from './projection.ts';
+import { dogIdsIn, publish } from './publish.ts';
+import type { QueueEntry } from './state.ts';
+
+/** The unsent entries that a refused one is holding up. */
+const heldBy = ({ queue, acknowledged }: Phone, refused: QueueEntry) =>
+  queue
+    .all()
+    .filter(({ id, at }) => at > refused.at && !acknowledged.has(id))
+    .filter(({ command }) => subjectOf(command).id === subjectOf(refused.command).id);
+
+function restamped({ stamp }: Phone, entry: QueueEntry): QueueEntry {
+  const { command } = entry;
+  if (!('body' in command && command.body && 'updatedAt' in command.body)) return entry;
+  return {
+    ...entry,
+    command: { ...command, body: { ...command.body, updatedAt: stamp() } } as Command,
+  };
+}
+
+/**
+ * Queues edits, all or none, and resolves once they are on disk and on screen.
+ * The first takes the place of the refused entry that `replaces` names.
+ */
+export async function queueEdits(phone: Phone, edits: Edit[], replaces?: string): Promise<void> {
+  const dogIds = edits.map(subjectOfEdit).flatMap(({ kind, id }) => (kind === 'dog' ? [id] : []));
+  await phone.copy.files.load(dogIds);
+  await loadFiles(
+    phone,
+    dogIds.filter((id) => phone.copy.dogs.get(id)),
+  );
+
+  const replaced = phone.queue.all().find(({ id, refusal }) => id === replaces && refusal);
+  const held = replaced ? heldBy(phone, replaced) : [];
+  const projection = new Projection(phone).replay(
+    phone.queue.all().filter((entry) => !held.includes(entry)),
+  );
+  const entries = edits.map((edit, position) => ({
+    ...toEntry(phone, projection, edit),
+    // The server keeps no key of a write that it refused, so the key can be used again.
+    ...(replaced && position === 0 && { id: replaced.id, at: replaced.at }),
+  }));
+  await phone.queue.put([...entries, ...held.map((entry) => restamped(phone, entry))]);
+  publish(phone, dogIds);
+}
+
+/** Gives a refused entry another go, as it was written. */
+export async function retryEntry(phone: Phone, entryId: string): Promise<void> {
+  const entry = phone.queue.find(entryId);
+  if (!entry?.refusal) return;
+  await phone.queue.put([{ ...entry, refusal: undefined }]);
+  publish(phone, dogIdsIn([entry]));
+}
+
+/** Only a refused entry can be discarded: any other may already have reached the server. */
+export async function discardEntry(phone: Phone, entryId: string): Promise<void> {
+  if (phone.queue.find(entryId)?.refusal) await phone.queue.remove([entryId]);
+}

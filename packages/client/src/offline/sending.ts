@@ -1,0 +1,61 @@
+import { Refusal, subjectOf } from '@dogear/domain';
+import { isDraftSave, takeBackDraftSave } from './drafts.ts';
+import { tell } from './notices.ts';
+import type { Phone } from './phone.ts';
+import { dogIdsIn, publish } from './publish.ts';
+import type { QueueEntry } from './state.ts';
+
+/** A long queue is sent in batches with a pull after each, so that its count visibly falls. */
+const BATCH = 50;
+
+/** Whether the server turned down this request itself, and would again if it were only repeated. */
+export const isFinalRefusal = (error: unknown): error is Refusal =>
+  error instanceof Refusal &&
+  !['notSignedIn', 'noRescue', 'tooFast', 'unavailable'].includes(error.code);
+
+/** A refused entry holds up later edits to the same thing, unless that thing is gone. */
+export function nextToSend({ queue, acknowledged }: Phone): QueueEntry | undefined {
+  const heldUp = new Set<string>();
+  return queue.all().find(({ id, command, refusal }) => {
+    const subject = subjectOf(command).id;
+    if (refusal && refusal.code !== 'deleted') heldUp.add(subject);
+    return !refusal && !acknowledged.has(id) && !heldUp.has(subject);
+  });
+}
+
+async function setAside(phone: Phone, entry: QueueEntry, refusal: Refusal): Promise<void> {
+  if (isDraftSave(entry.command)) {
+    await takeBackDraftSave(phone, entry.id, entry.command);
+  } else {
+    const refused = { ...entry, refusal: refusal.toJSON() };
+    await phone.queue.put([refused]);
+    phone.onEvent({ type: 'refused', entry: refused });
+  }
+  publish(phone, dogIdsIn([entry]));
+}
+
+async function sendEntry(phone: Phone, entry: QueueEntry): Promise<void> {
+  const { id, at, command, subjectName } = entry;
+  try {
+    // A command is the request of the endpoint that it names, which the types cannot follow.
+    const answer: unknown = await phone.api.call(command.type, command as never, {
+      idempotencyKey: id,
+    });
+    const { lostFields = [] } = (answer ?? {}) as { lostFields?: string[] };
+    if (lostFields.length > 0) {
+      await tell(phone, [{ id, at, subjectName, kind: 'lost', command, lostFields }]);
+    }
+    phone.acknowledged.add(id);
+  } catch (error) {
+    if (!isFinalRefusal(error)) throw error;
+    await setAside(phone, entry, error);
+  }
+}
+
+export async function sendBatch(phone: Phone): Promise<void> {
+  for (let sent = 0; sent < BATCH && !phone.closed; sent += 1) {
+    const entry = nextToSend(phone);
+    if (!entry) return;
+    await sendEntry(phone, entry);
+  }
+}
