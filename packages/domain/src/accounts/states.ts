@@ -18,11 +18,13 @@ export const stateNames: Record<string, string> = {
 
 const NOT_A_STATE = 'Enter a US state by its name or its two letters, such as TX.';
 
+const lettersOf = (name: string) => foldText(name).replace(/[ .,']/g, '');
+
 /** Reads `TX`, `tx`, `Texas` and `N.Y.` as the two capital letters. */
 export const stateSchema = z.string({ error: NOT_A_STATE }).transform((typed, context) => {
-  const wanted = foldText(typed).replaceAll('.', '');
+  const wanted = lettersOf(typed).replace('washingtondc', 'dc');
   const state = Object.entries(stateNames).find((spellings) =>
-    spellings.some((spelling) => spelling.toLowerCase() === wanted),
+    spellings.some((spelling) => lettersOf(spelling) === wanted),
   );
   if (!state) context.addIssue(NOT_A_STATE);
   return state?.[0] ?? z.NEVER;

@@ -5,10 +5,16 @@ import { plainText, requiredText } from './text.ts';
 const NOT_AN_EMAIL = 'Enter an email address, such as name@example.org.';
 const looksLikeEmail = (value: string) =>
   /^[^\s@,;<>]+@([^\s@.,;<>]+\.)+[^\s@.,;<>]{2,}$/.test(value);
-const lowerCase = (value: string) => value.toLowerCase();
+
+/** Pasting brings `mailto:` and invisible marks along, and iPhones curl an apostrophe. */
+const bareEmail = (typed: string) =>
+  typed
+    .toLowerCase()
+    .replace(/^mailto:|[\u200b-\u200f\u202a-\u202e]/g, '')
+    .replace(/[‘’]/g, "'");
 
 export const emailSchema = requiredText(limits.shortText, NOT_AN_EMAIL)
-  .transform(lowerCase)
+  .transform(bareEmail)
   .refine(looksLikeEmail, NOT_AN_EMAIL);
 
 /** What a rescue keeps about a foster or an adopter. */
@@ -16,7 +22,7 @@ export const contactFields = {
   name: requiredText(limits.shortText, 'Enter a name.'),
   phone: plainText(limits.shortText),
   email: plainText(limits.shortText)
-    .transform(lowerCase)
+    .transform(bareEmail)
     .refine((value) => value === '' || looksLikeEmail(value), NOT_AN_EMAIL),
   address: plainText(limits.address),
   notes: plainText(limits.notes),

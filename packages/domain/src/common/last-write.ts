@@ -19,9 +19,9 @@ export interface Clocked {
 
 export const createdClocks = (at: Instant) => ({ createdAt: at, updatedAt: at });
 
-const later = (a: Instant, b: Instant = a) => (a > b ? a : b);
+export const later = (a: Instant, b: Instant = a) => (a > b ? a : b);
 
-const isBlank = (value: unknown) =>
+export const isBlank = (value: unknown) =>
   value === undefined || value === null || value === '' || value === 'unknown' || value === false;
 
 /** Whether nobody has given this field a value, or cleared it. */

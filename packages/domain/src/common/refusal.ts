@@ -1,3 +1,4 @@
+import { mapKeys } from 'es-toolkit/object';
 import { z } from 'zod';
 
 /** Every reason for which Dogear turns a request down, with its HTTP status. */
@@ -66,6 +67,17 @@ export class Refusal extends Error {
 
 export const invalidFields = (fields: FieldErrors) =>
   new Refusal('invalid', Object.values(fields)[0] ?? 'Check what you entered.', fields);
+
+/** Runs a rule on one part of a body, and names the fields that it refuses by their whole path. */
+export function nestFaults<Result>(path: string, rule: () => Result): Result {
+  try {
+    return rule();
+  } catch (error) {
+    if (!(error instanceof Refusal && error.fields)) throw error;
+    const fields = mapKeys(error.fields, (_, field) => `${path}.${field}`);
+    throw new Refusal(error.code, error.message, fields);
+  }
+}
 
 /** The schema's reading of a value, or a refusal that names each bad field once. */
 export function parseOrRefuse<Schema extends z.ZodType>(schema: Schema, value: unknown) {

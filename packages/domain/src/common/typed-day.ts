@@ -12,6 +12,7 @@ const YEAR = '(?<year>\\d{4}|\\d{2})';
 const SPELLINGS = [
   `(?<year>\\d{4}) (?<month>\\d{1,2}) ${DAY}`,
   `(?<month>\\d{1,2}) ${DAY}(?: ${YEAR})?`,
+  '(?<year>20\\d{2})(?<month>\\d{2})(?<day>\\d{2})',
   `(?<month>\\d{2})(?<day>\\d{2})${YEAR}`,
   `${NAME} ?${DAY}(?: ${YEAR})?`,
   `${DAY} ?${NAME}(?: ?${YEAR})?`,
@@ -24,8 +25,9 @@ export function readTypedDay(typed: string, today: Day): DayReading {
   const text = typed
     .toLowerCase()
     .replace(/(\d)(st|nd|rd|th)\b/g, '$1')
-    .replace(/[\s,./-]+/g, ' ')
-    .trim();
+    .replace(/[\s,./‐-―-]+/g, ' ')
+    .trim()
+    .replace(/^(mon|tue|wed|thu|fri|sat|sun)[a-z]* /, '');
   if (text === 'today') return { day: today };
   if (text === 'yesterday') return { day: addSpan(today, { days: -1 }) };
   if (text === 'tomorrow') return { day: addSpan(today, { days: 1 }) };

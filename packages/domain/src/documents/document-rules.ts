@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { createdClocks, mergeFields } from '../common/last-write.ts';
+import { createdClocks, later, mergeFields } from '../common/last-write.ts';
 import { limits } from '../common/limits.ts';
 import { momentOf, type WriteContext } from '../common/write.ts';
 import {
@@ -40,7 +40,8 @@ export function updateDocument(
   context: WriteContext,
 ): FileChange {
   const current = findPart(file, file.documents, id, 'picture');
-  const { at } = momentOf(body, context);
+  // An upload is dated by its arrival, which can be after its label was corrected on the phone.
+  const at = later(momentOf(body, context).at, current.createdAt);
   const { merged, lostFields } = mergeFields(current, { label: body.label }, at);
   return { file: { ...file, documents: replaceById(file.documents, merged) }, lostFields };
 }

@@ -1,4 +1,5 @@
 import { differenceInMonths } from 'date-fns/differenceInMonths';
+import { withDecimalHalf } from '../common/amount.ts';
 import { addSpan, dateOf, daysBetween, type Day } from '../common/day.ts';
 import { limits } from '../common/limits.ts';
 import { optionalText } from '../common/text.ts';
@@ -8,12 +9,18 @@ const DAYS_PER_MONTH = 30;
 const WEEKS_SHOWN_AS_WEEKS = 16;
 
 const AGE_PART =
-  /(\d+(?:[.,]\d+)?|\.\d+)[\s-]*(years?|yrs?|y\/o|yo|y|months?|mths?|mons?|mos?|m|weeks?|wks?|w|days?|d)(?![a-z])/g;
-const FILLER = /\b(about|around|approx|approximately|est|and|old)\b|[\s~.,&]/g;
+  /(\d+(?:[.,]\d+)?|\.\d+)[\s-]*(years?|yrs?|y[/.]?o|y|months?|mths?|mons?|mos?|m|weeks?|wks?|w|days?|d)(?![a-z])/g;
+const FILLER = /-?\b(about|around|approx|approximately|est|and|old)\b|[\s~.,&]/g;
+const COUNTS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
+
+const inFigures = (typed: string) =>
+  withDecimalHalf(typed.toLowerCase()).replace(/[a-z]+/g, (word) =>
+    String(COUNTS.indexOf(word === 'a' ? 'one' : word) + 1 || word),
+  );
 
 /** The length of an age such as `9 years 2 months.`, or null for other text such as `senior`. */
 function readAgeSpan(typed: string): { months: number; days: number } | null {
-  const text = typed.toLowerCase().replace(/\s*(½|\b1\/2)/, '.5');
+  const text = inFigures(typed);
   const parts = [...text.matchAll(AGE_PART)];
   if (parts.length === 0 || text.replace(AGE_PART, ' ').replace(FILLER, '') !== '') return null;
 
@@ -29,7 +36,7 @@ function readAgeSpan(typed: string): { months: number; days: number } | null {
 export const ageTextSchema = optionalText(limits.shortText).superRefine((typed, context) => {
   if (typed === null) return;
   const span = readAgeSpan(typed);
-  if (/^[\d.,]*\d\.?$/.test(typed)) {
+  if (/^\d+$/.test(inFigures(typed).replace(FILLER, ''))) {
     context.addIssue(`Add a unit: ${typed} weeks, ${typed} months or ${typed} years.`);
   } else if (span && span.months + span.days / DAYS_PER_MONTH > OLDEST_YEARS * 12) {
     context.addIssue(`That is over ${OLDEST_YEARS} years. Check the number and its unit.`);
@@ -47,11 +54,26 @@ export interface Aged {
   ageText: string | null;
 }
 
-/** Keeps the two in step: a typed age sets the birth date, and a real birth date retires the age. */
-export function alignAge<Fields extends Partial<Aged>>(fields: Fields, typedOn: Day): Fields {
-  if (fields.birthDate) return { ageText: null, ...fields };
-  const birthDate = fields.ageText ? estimateBirthDate(fields.ageText, typedOn) : null;
-  return birthDate ? { ...fields, birthDate } : fields;
+const isEstimate = (ageText: string | null) => ageText !== null && readAgeSpan(ageText) !== null;
+
+/**
+ * Keeps the two in step through an edit of `before`: a typed age sets the birth date, a real birth
+ * date retires the age, and an estimate goes when the age that it came from does.
+ */
+export function alignAge<Fields extends Partial<Aged>>(
+  fields: Fields,
+  typedOn: Day,
+  before?: Aged,
+): Fields {
+  const { birthDate, ageText } = fields;
+  if (birthDate) return { ageText: null, ...fields };
+  if (birthDate === undefined && ageText === undefined) return fields;
+
+  const oldEstimate = before && isEstimate(before.ageText) ? before.birthDate : null;
+  if (oldEstimate && ageText === before?.ageText) return { ...fields, birthDate: oldEstimate };
+  const estimate = ageText && estimateBirthDate(ageText, typedOn);
+  if (estimate) return { ...fields, birthDate: estimate };
+  return oldEstimate ? { ageText: null, ...fields, birthDate: null } : fields;
 }
 
 export interface Age {
@@ -64,7 +86,7 @@ export interface Age {
 /** A dog's age in the unit that people would say it in, or null with no birth date. */
 export function ageOn({ birthDate, ageText }: Aged, today: Day): Age | null {
   if (!birthDate) return null;
-  const estimated = ageText !== null && readAgeSpan(ageText) !== null;
+  const estimated = isEstimate(ageText);
   const days = Math.max(0, daysBetween(birthDate, today));
   if (days < 14) return { count: days, unit: 'day', estimated };
   const weeks = Math.floor(days / 7);

@@ -1,3 +1,4 @@
+import { omitBy } from 'es-toolkit/object';
 import { z } from 'zod';
 import { Refusal } from '../common/refusal.ts';
 import { dogDocumentSchema } from '../documents/document.ts';
@@ -32,6 +33,10 @@ export const replaceById = <Item extends { id: string }>(items: Item[], next: It
 export function refuseIfDeleted(file: DogFile, id: string, noun: string): void {
   if (file.deletedIds.includes(id)) throw new Refusal('deleted', `This ${noun} was deleted.`);
 }
+
+/** A write without its links to records and pictures that a teammate has deleted meanwhile. */
+export const withoutDeletedLinks = <Fields extends object>(file: DogFile, fields: Fields) =>
+  omitBy(fields, (value) => file.deletedIds.some((id) => id === value));
 
 export function findPart<Part extends { id: string }>(
   file: DogFile,

@@ -1,3 +1,4 @@
+import { isPlainObject } from 'es-toolkit/predicate';
 import { z } from 'zod';
 import { daySchema } from '../common/day.ts';
 import { idSchema } from '../common/ids.ts';
@@ -54,7 +55,12 @@ export const newDogSchema = dogPatchSchema
     id: idSchema.optional(),
     name: plainText(limits.dogName).optional().describe('Required, except on a draft.'),
   })
-  .refine((dog) => Boolean(dog.draft || dog.name), { path: ['name'], error: missingDogName });
+  .refine((dog) => Boolean(dog.draft || dog.name), {
+    path: ['name'],
+    error: missingDogName,
+    // Also beside other faults, so that a form shows them all at once.
+    when: ({ value }) => isPlainObject(value),
+  });
 
 export const finishIntakeSchema = profilePatchSchema.extend({
   records: z

@@ -4,13 +4,13 @@ import { z } from 'zod';
 export const bareChip = (typed: string): string =>
   typed
     .toUpperCase()
-    .replace(/[\s*.\u200b-\u2015\u202a-\u202e-]/g, '')
+    .replace(/[\s*.:#\u200b-\u2015\u202a-\u202e-]/g, '')
     .replace(/^(FDXA|FDXB|AVID)/, '');
 
 function chipFault(chip: string): string | null {
-  if (chip.includes('O')) return 'This has the letter O, which no microchip uses. Try a zero (0).';
-  const stray = /[^0-9A-F]/u.exec(chip)?.[0];
+  const stray = /[^0-9A-FO]/u.exec(chip)?.[0];
   if (stray) return `A microchip number cannot contain “${stray}”. Check it against the scanner.`;
+  if (chip.includes('O')) return 'This has the letter O, which no microchip uses. Try a zero (0).';
   if (![9, 10, 15].includes(chip.length)) {
     return `A microchip number has 9, 10 or 15 digits. This has ${chip.length}.`;
   }

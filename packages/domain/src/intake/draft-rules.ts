@@ -2,8 +2,14 @@ import { omit, pickBy } from 'es-toolkit/object';
 import type { z } from 'zod';
 import type { Instant } from '../common/day.ts';
 import { derivedId } from '../common/ids.ts';
-import { createdClocks, isUnwritten, stampField, writtenSince } from '../common/last-write.ts';
-import { invalidFields } from '../common/refusal.ts';
+import {
+  createdClocks,
+  isBlank,
+  isUnwritten,
+  stampField,
+  writtenSince,
+} from '../common/last-write.ts';
+import { invalidFields, nestFaults } from '../common/refusal.ts';
 import { momentOf, type WriteContext } from '../common/write.ts';
 import type { DogFile, FileChange } from '../dogs/dog-file.ts';
 import {
@@ -13,6 +19,7 @@ import {
 } from '../dogs/dog-inputs.ts';
 import type { Dog } from '../dogs/dog.ts';
 import { editProfile, profileIn } from '../dogs/profile-rules.ts';
+import type { RecordEntry } from '../medical/record-inputs.ts';
 import { addRecord } from '../medical/record-rules.ts';
 import { fitsInDraft, tooManyAnswers, type IntakeProgress } from './progress.ts';
 
@@ -44,20 +51,35 @@ export function saveDraft(
   return { file: { ...file, dog: body.intake ? mergeProgress(dog, body.intake, at) : dog } };
 }
 
+/** Two finishes that disagree about a test both count, so that no positive is dropped. */
+function intakeRecordId(file: DogFile, entry: RecordEntry, position: number): string {
+  const id = entry.id ?? derivedId(file.dog.id, `record ${position}`);
+  const held = file.records.find((record) => record.id === id);
+  const disputed = entry.result && held && held.result !== entry.result && !held.editedAt?.result;
+  return disputed ? derivedId(id, 'second result') : id;
+}
+
+const twinOf = ({ records }: DogFile, entry: RecordEntry) =>
+  records.find(
+    (record) =>
+      record.type === entry.type &&
+      record.date === entry.date &&
+      record.name === (entry.name ?? null) &&
+      record.result === (entry.result ?? null) &&
+      record.notes.includes(entry.notes ?? ''),
+  );
+
 function addIntakeRecords(file: DogFile, body: FinishBody, context: WriteContext): DogFile {
   const { updatedAt, today, records = [] } = body;
   return records.reduce((grown, entry, position) => {
-    const id = entry.id ?? derivedId(file.dog.id, `record ${position}`);
-    const twin = file.records.find(
-      (record) =>
-        record.type === entry.type &&
-        record.date === entry.date &&
-        record.name === (entry.name ?? null) &&
-        record.result === (entry.result ?? null),
+    const id = intakeRecordId(file, entry, position);
+    if (file.deletedIds.includes(id) || file.records.some((held) => held.id === id)) return grown;
+    const twin = twinOf(file, entry);
+    if (twin) return { ...grown, mergedIds: { [id]: twin.id, ...grown.mergedIds } };
+    return nestFaults(
+      `records.${position}`,
+      () => addRecord(grown, { ...entry, id, updatedAt, today }, context).file,
     );
-    if (grown.deletedIds.includes(id) || twin?.id === id) return grown;
-    if (twin) return { ...grown, mergedIds: { ...grown.mergedIds, [id]: twin.id } };
-    return addRecord(grown, { ...entry, id, updatedAt, today }, context).file;
   }, file);
 }
 
@@ -65,12 +87,15 @@ function addIntakeRecords(file: DogFile, body: FinishBody, context: WriteContext
 function finishAgain(file: DogFile, body: FinishBody, context: WriteContext): FileChange {
   const { dog } = file;
   const differing = pickBy(
-    profileIn(body, context),
-    (value, field) => value !== dog[field] && !isUnwritten(dog, field, value),
+    profileIn(body, context, dog),
+    (value, field) => value !== dog[field] && !isBlank(value),
   );
+  const isFree = (field: keyof typeof differing) => isUnwritten(dog, field, dog[field]);
   const additions = pickBy(differing, (_, field) =>
-    // A typed age would mark the first finish's real birth date as an estimate.
-    field === 'ageText' && dog.birthDate ? false : isUnwritten(dog, field, dog[field]),
+    // Half of one finish's age beside half of the other's would mix up real and estimated.
+    field === 'ageText' || field === 'birthDate'
+      ? isFree('ageText') && isFree('birthDate')
+      : isFree(field),
   );
   return {
     file: addIntakeRecords({ ...file, dog: { ...dog, ...additions } }, body, context),
@@ -82,7 +107,7 @@ export function finishIntake(file: DogFile, body: FinishBody, context: WriteCont
   if (!file.dog.draft) return finishAgain(file, body, context);
   const dog: Dog = {
     ...omit(file.dog, ['intake', 'editedAt']),
-    ...profileIn(body, context),
+    ...profileIn(body, context, file.dog),
     ...createdClocks(momentOf(body, context).at),
     draft: false,
   };

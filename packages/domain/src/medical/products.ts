@@ -12,9 +12,9 @@ export type VaccineFamily = 'distemper' | 'bordetella' | 'rabies';
 /** DA2PPv and DHPP, and the other spellings on vets' labels, are one series. */
 export function vaccineFamily(name: string | null): VaccineFamily | null {
   const key = productKey(name);
-  if (/^(da2?l?pp|dhl?pp|distemper)/.test(key)) return 'distemper';
-  if (/^(bord[ae]tell?a|kennelcough)/.test(key)) return 'bordetella';
-  return key.startsWith('rabies') ? 'rabies' : null;
+  if (/da2?l?pp|dhl?pp|distemper/.test(key)) return 'distemper';
+  if (/bord[ae]tell?a|kennelcough/.test(key)) return 'bordetella';
+  return key.includes('rabies') ? 'rabies' : null;
 }
 
 export interface Preventative {

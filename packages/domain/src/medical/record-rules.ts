@@ -1,6 +1,6 @@
-import { omitBy, pickBy } from 'es-toolkit/object';
+import { omit, omitBy, pickBy } from 'es-toolkit/object';
 import type { z } from 'zod';
-import { createdClocks, mergeFields } from '../common/last-write.ts';
+import { createdClocks, mergeFields, writtenSince } from '../common/last-write.ts';
 import { limits } from '../common/limits.ts';
 import { invalidFields, Refusal } from '../common/refusal.ts';
 import { authorOf, givenFields, momentOf, type WriteContext } from '../common/write.ts';
@@ -9,6 +9,7 @@ import {
   findPart,
   refuseIfDeleted,
   replaceById,
+  withoutDeletedLinks,
   type DogFile,
   type FileChange,
 } from '../dogs/dog-file.ts';
@@ -20,7 +21,7 @@ import {
   type newRecordSchema,
   type recordPatchSchema,
 } from './record-inputs.ts';
-import { typeFields } from './record-kinds.ts';
+import { recordKinds, typeFields } from './record-kinds.ts';
 import type { MedicalRecord } from './record.ts';
 
 type RecordPatch = z.output<typeof recordPatchSchema>;
@@ -30,10 +31,8 @@ export const keptRecordId = (file: DogFile, id: string) => file.mergedIds[id] ??
 
 function fieldsIn(file: DogFile, body: RecordPatch) {
   const fields = givenFields(body, recordFields);
-  if (!fields.followsRecordId) return fields;
-  const followed = keptRecordId(file, fields.followsRecordId);
-  // A step that was really given is kept, even if a teammate deleted the one before it.
-  return { ...fields, followsRecordId: file.deletedIds.includes(followed) ? null : followed };
+  if (fields.followsRecordId) fields.followsRecordId = keptRecordId(file, fields.followsRecordId);
+  return withoutDeletedLinks(file, fields);
 }
 
 function checkRecord({ records }: DogFile, record: MedicalRecord): void {
@@ -77,12 +76,17 @@ function mergeRepeat(file: DogFile, kept: MedicalRecord, repeat: MedicalRecord):
     givenFields(repeat, recordFields),
     (value, field) => field === 'notes' || value === null || value === kept[field],
   );
-  const additions = pickBy(differing, (_, field) => kept[field] === null);
+  const additions = pickBy(
+    differing,
+    (_, field) => kept[field] === null && !kept.editedAt?.[field],
+  );
   const notes = kept.notes.includes(repeat.notes) ? kept.notes : `${kept.notes}\n${repeat.notes}`;
+  const merged = { ...kept, ...additions, notes: notes.trim() };
+  refuseSecondNextStep(file, merged);
   return {
     file: {
       ...file,
-      records: replaceById(file.records, { ...kept, ...additions, notes: notes.trim() }),
+      records: replaceById(file.records, merged),
       mergedIds: { ...file.mergedIds, [repeat.id]: kept.id },
     },
     lostFields: Object.keys(differing).filter((field) => !(field in additions)),
@@ -130,6 +134,14 @@ export function addRecord(
   return { file: { ...file, records } };
 }
 
+/** A change of type clears what the new type has no place for. A step belongs to one type. */
+function clearedByType(record: MedicalRecord, { type = record.type }: RecordPatch) {
+  if (type === record.type) return {};
+  const { fields } = recordKinds[type];
+  const cleared = typeFields.filter((field) => field === 'step' || !fields.includes(field));
+  return Object.fromEntries(cleared.map((field) => [field, null]));
+}
+
 export function updateRecord(
   file: DogFile,
   id: string,
@@ -138,11 +150,12 @@ export function updateRecord(
 ): FileChange {
   const record = findPart(file, file.records, keptRecordId(file, id), 'record');
   const { at } = momentOf(body, context);
-  const { type } = mergeFields(record, { type: body.type ?? record.type }, at).merged;
-  const oldTypeFields = type === record.type ? [] : typeFields.map((field) => [field, null]);
-  const start: MedicalRecord = { ...record, ...Object.fromEntries(oldTypeFields) };
-
-  const { merged, lostFields } = mergeFields(start, fieldsIn(file, body), at);
+  const fields = fieldsIn(file, body);
+  // What was written for a type that lost to a later one means nothing under that one.
+  const typeLost =
+    writtenSince(record, 'type', record.type, at) && (body.type ?? record.type) !== record.type;
+  const patch = typeLost ? omit(fields, typeFields) : { ...clearedByType(record, body), ...fields };
+  const { merged, lostFields } = mergeFields(record, patch, at);
   checkRecord(file, merged);
   refuseSecondNextStep(file, merged);
   return { file: { ...file, records: replaceById(file.records, merged) }, lostFields };

@@ -49,7 +49,10 @@ export function markAdopted(
   }
   // A teammate recorded this same adoption and has since undone it, knowing of it.
   const undone = move.unseen.some(
-    (entry) => entry.from === 'Adopted' && entry.adopterId === adopter?.id,
+    (entry) =>
+      entry.from === 'Adopted' &&
+      entry.to !== 'Adopted' &&
+      (!body.adopterId || entry.adopterId === body.adopterId),
   );
   if (undone) return lostPlacement(file);
   if (adopter?.outcome === 'returned') {
@@ -60,7 +63,12 @@ export function markAdopted(
 
   let next = passOverApplicant(file, date);
   if (adopter) {
-    next = amendAdopter(next, adopter, { outcome: 'adopted', adoptedDate: date, endedDate: null });
+    next = amendAdopter(next, adopter, {
+      outcome: 'adopted',
+      adoptedDate: date,
+      endedDate: null,
+      endNote: '',
+    });
   }
   return {
     file: logMove(

@@ -15,6 +15,7 @@ import {
   missedAdoption,
   readMove,
   readOpenMove,
+  type Move,
 } from './move.ts';
 import {
   adopterFields,
@@ -38,6 +39,17 @@ function nameAdopter(file: DogFile, adopter: Adopter): DogFile {
       entry === adoption ? { ...entry, adopterId: adopter.id } : entry,
     ),
   };
+}
+
+/** Whether the dog was adopted, closed or applied for again before this application arrived. */
+function isOvertaken(file: DogFile, move: Move, body: z.output<typeof newAdopterSchema>): boolean {
+  const { status, adopterId, closed } = file.dog;
+  if (status === 'Adopted' && missedAdoption(move)) return true;
+  if ((currentAdopter(file)?.createdAt ?? '') > move.at) return true;
+  // A phone sends `seenHistory`, and takes an application only for a dog that it shows as free.
+  const lookedFree = body.seenHistory !== undefined || move.unseen.length > 0;
+  const taken = status === 'Adopted' && adopterId !== null && !body.leavingAdopted;
+  return lookedFree && (taken || closed !== null);
 }
 
 /** An applicant is never dropped: one who lost to a teammate's move is kept as a past applicant. */
@@ -64,11 +76,7 @@ export function addAdopter(
     endNote: '',
     ...createdClocks(seen.at),
   };
-  const overtaken =
-    (dog.status === 'Adopted' && missedAdoption(seen)) ||
-    seen.unseen.some(({ reason }) => reason === dog.closed?.kind) ||
-    (currentAdopter(file)?.createdAt ?? '') > seen.at;
-  if (overtaken) {
+  if (isOvertaken(file, seen, body)) {
     return lostPlacement(
       withAdopter(file, { ...adopter, outcome: 'passedOver', endedDate: seen.day }),
     );
@@ -123,7 +131,10 @@ export function endApplication(
   if (applicant.outcome === reason) return { file };
   const settled = applicant.outcome !== null && applicant.outcome !== 'passedOver';
   const appliedSince = !body.adopterId && applicant.createdAt > move.at;
-  if (settled || appliedSince) return lostPlacement(file);
+  const adoptedSince = move.unseen.some(
+    (entry) => entry.reason === 'adopted' && entry.adopterId === adopterId && entry.at > move.at,
+  );
+  if (settled || appliedSince || adoptedSince) return lostPlacement(file);
 
   const date = body.date ?? move.day;
   const ended = amendAdopter(file, applicant, { outcome: reason, endedDate: date, endNote: note });

@@ -3,7 +3,7 @@ import { Refusal } from '../common/refusal.ts';
 import type { WriteContext } from '../common/write.ts';
 import type { DogFile, FileChange } from '../dogs/dog-file.ts';
 import { adoptionStands, leaveAdopted } from './adoption-rules.ts';
-import { logMove, lostPlacement, readOpenMove } from './move.ts';
+import { confirmPlacement, logMove, lostPlacement, readOpenMove } from './move.ts';
 import type { placeDogSchema, plainMoveSchema } from './placement-inputs.ts';
 
 export interface DogContext extends WriteContext {
@@ -22,7 +22,9 @@ export function placeDog(
   if (fosterName === undefined) {
     throw new Refusal('notFound', 'This foster is no longer on your list. Choose another.');
   }
-  if (file.dog.status === 'InFoster' && file.dog.fosterId === fosterId) return { file };
+  if (file.dog.status === 'InFoster' && file.dog.fosterId === fosterId) {
+    return confirmPlacement(file, move);
+  }
   if (move.late && file.dog.status !== 'Adopted') return lostPlacement(file);
   return {
     file: logMove(

@@ -53,6 +53,11 @@ export const missedAdoption = (move: Move) =>
 
 export const lostPlacement = (file: DogFile): FileChange => ({ file, lostFields: [PLACEMENT] });
 
+/** A move that finds the dog already there logs nothing, but older moves still lose to it. */
+export const confirmPlacement = (file: DogFile, { at }: Move): FileChange => ({
+  file: { ...file, dog: stampField(file.dog, PLACEMENT, at) },
+});
+
 type Placement = Pick<Dog, 'status' | 'fosterId' | 'adopterId' | 'adoptedDate' | 'closed'>;
 
 interface MoveAccount extends Pick<HistoryEntry, 'reason' | 'adopterId' | 'fosterName'> {

@@ -1,10 +1,9 @@
 import type { z } from 'zod';
-import { stampField } from '../common/last-write.ts';
 import { invalidFields } from '../common/refusal.ts';
 import type { WriteContext } from '../common/write.ts';
 import type { DogFile, FileChange } from '../dogs/dog-file.ts';
 import { leaveAdopted, markAdopted } from './adoption-rules.ts';
-import { logMove, lostPlacement, PLACEMENT, readMove, readOpenMove } from './move.ts';
+import { confirmPlacement, logMove, lostPlacement, readMove, readOpenMove } from './move.ts';
 import type { closeFileSchema, plainMoveSchema, statusPickFields } from './placement-inputs.ts';
 
 type StatusPick = z.output<z.ZodObject<typeof statusPickFields>>;
@@ -40,9 +39,7 @@ export function pickStatus(file: DogFile, pick: StatusPick, context: WriteContex
   if (file.dog.status === 'Adopted') {
     return { file: leaveAdopted(file, move, status, pick.leavingAdopted) };
   }
-  if (status === file.dog.status) {
-    return { file: { ...file, dog: stampField(file.dog, PLACEMENT, move.at) } };
-  }
+  if (status === file.dog.status) return confirmPlacement(file, move);
   if (move.late) return lostPlacement(file);
   return { file: logMove(file, move, { status }, { reason: 'picked', note }) };
 }

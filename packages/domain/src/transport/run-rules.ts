@@ -1,3 +1,4 @@
+import { xor } from 'es-toolkit/array';
 import type { z } from 'zod';
 import { createdClocks, mergeFields } from '../common/last-write.ts';
 import { limits } from '../common/limits.ts';
@@ -58,6 +59,7 @@ function withInvited(run: Run, rescueIds: string[], context: RunContext): Run {
     const message = 'Only a rescue that you are connected with can be invited.';
     throw new Refusal('forbidden', message, { invitedRescueIds: message });
   }
+  if (xor(rescueIds, run.invitedRescueIds).length > 0) refuseIfOver(run);
   return runWithPartners(run, rescueIds);
 }
 
