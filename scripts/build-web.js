@@ -6,5 +6,8 @@ await step(
     inputs: ['package-lock.json', 'apps/mobile', 'packages'],
     stamp: 'dist/web/.built',
   },
-  () => runExpo(['export', '--platform', 'web', '--output-dir', '../../dist/web']),
+  () =>
+    runExpo(['export', '--platform', 'web', '--output-dir', '../../dist/web'], {
+      WEB_BASE_PATH: '/app',
+    }),
 );

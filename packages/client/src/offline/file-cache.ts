@@ -4,7 +4,7 @@ import type { Shelf, ShelfEntry } from './shelf.ts';
 const keyOf = (dogId: string) => `file/${dogId}`;
 
 // What IndexedDB, Android's SQLite and iOS's file system each say when there is no room.
-const isStorageFull = (error: unknown) => /quota|full|space/i.test(String(error));
+export const isStorageFull = (error: unknown) => /quota|full|space/i.test(String(error));
 
 const needsAttention = (dog: DogSummary) =>
   dog.draft || isInCare(dog) || dog.heartwormDues.length > 0;

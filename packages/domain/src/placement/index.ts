@@ -6,3 +6,4 @@ export * from './history.ts';
 export * from './move.ts';
 export * from './placement-inputs.ts';
 export * from './status-rules.ts';
+export * from './days-in-care.ts';

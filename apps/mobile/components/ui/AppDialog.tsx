@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog } from 'react-native-paper';
+import { t } from '@/lib/i18n';
+import { corner, size, space } from '@/theme/tokens';
+import { ActionButton, type ActionButtonProps } from './ActionButton';
+import { AppText } from './AppText';
+import { ButtonRow } from './ButtonRow';
+
+export interface AppDialogProps {
+  title: string;
+  body?: string;
+  onClose: () => void;
+  /** Null for no such button. */
+  cancelLabel?: string | null;
+  confirm?: ActionButtonProps;
+  /** The children are rows that reach the dialog's edges. */
+  flush?: boolean;
+  children?: ReactNode;
+}
+
+/** A dialog, shown for as long as it is mounted. The modal around Paper's keeps the focus inside. */
+export function AppDialog({
+  title,
+  body,
+  onClose,
+  cancelLabel = t('common.cancel'),
+  confirm,
+  flush,
+  children,
+}: AppDialogProps) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.fill}>
+          {/* A stray tap beside a dialog with a form in it must not drop what was typed. */}
+          <Dialog visible dismissable={!confirm} onDismiss={onClose} style={styles.dialog}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroll}
+              contentContainerStyle={styles.content}
+            >
+              <View style={styles.heading}>
+                <AppText kind="title" heading={2}>
+                  {title}
+                </AppText>
+                {body ? (
+                  <AppText kind="detail" tone="muted">
+                    {body}
+                  </AppText>
+                ) : null}
+              </View>
+              {children ? <View style={!flush && styles.padded}>{children}</View> : null}
+            </ScrollView>
+            <View style={styles.buttons}>
+              <ButtonRow>
+                {cancelLabel !== null && <ActionButton label={cancelLabel} onPress={onClose} />}
+                {confirm && <ActionButton look="filled" {...confirm} />}
+              </ButtonRow>
+            </View>
+          </Dialog>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  dialog: {
+    alignSelf: 'center',
+    width: '92%',
+    maxWidth: size.dialog,
+    maxHeight: '90%',
+    marginHorizontal: 0,
+    marginVertical: 0,
+    borderRadius: corner.dialog,
+  },
+  scroll: { marginTop: 0, flexGrow: 0 },
+  content: { gap: space.lg, paddingTop: space.xl, paddingBottom: space.xs },
+  heading: { gap: space.sm, paddingHorizontal: space.lg },
+  padded: { gap: space.lg, paddingHorizontal: space.lg },
+  buttons: { padding: space.lg },
+});

@@ -1,0 +1,112 @@
+import { selectionAsync } from 'expo-haptics';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Chip } from 'react-native-paper';
+import { usePalette } from '@/hooks/use-palette';
+import { corner, size, space, textStyles } from '@/theme/tokens';
+import { Touchable } from './Touchable';
+
+export interface Choice<Value extends string> {
+  value: Value;
+  label: string;
+}
+
+interface ToggleChipProps {
+  label: string;
+  checked: boolean;
+  role?: 'radio' | 'checkbox';
+  onPress: () => void;
+}
+
+/** Paper's chip, inside a target that is large enough and that says whether it is checked. */
+export function ToggleChip({ label, checked, role = 'checkbox', onPress }: ToggleChipProps) {
+  const palette = usePalette();
+  function press() {
+    if (Platform.OS !== 'web') void selectionAsync();
+    onPress();
+  }
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={checked}
+      onPress={press}
+      style={styles.target}
+    >
+      <View aria-hidden style={styles.untouchable}>
+        <Chip
+          compact
+          accessibilityRole="none"
+          style={[styles.chip, { backgroundColor: checked ? palette.action : palette.fill }]}
+          textStyle={[styles.label, { color: checked ? palette.inverse : palette.text }]}
+        >
+          {label}
+        </Chip>
+      </View>
+    </Touchable>
+  );
+}
+
+export interface ChipsProps<Value extends string> {
+  label: string;
+  choices: readonly Choice<Value>[];
+  value: string | null | undefined;
+  onChange: (value: Value) => void;
+  /** One line that scrolls sideways, in place of several. */
+  scrolls?: boolean;
+}
+
+/** One choice among a few. */
+export function Chips<Value extends string>({
+  label,
+  choices,
+  value,
+  onChange,
+  scrolls,
+}: ChipsProps<Value>) {
+  const group = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, scrolls ? styles.line : styles.wraps]}
+    >
+      {choices.map((choice) => (
+        <ToggleChip
+          key={choice.value}
+          role="radio"
+          label={choice.label}
+          checked={choice.value === value}
+          onPress={() => onChange(choice.value)}
+        />
+      ))}
+    </View>
+  );
+  if (!scrolls) return group;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.toEdges}
+    >
+      {group}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: size.target,
+    minWidth: size.target,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+    borderRadius: corner.pill,
+  },
+  untouchable: { pointerEvents: 'none' },
+  chip: { borderRadius: corner.pill },
+  label: { ...textStyles.detail, marginVertical: space.sm, marginLeft: 14, marginRight: 14 },
+  group: { flexDirection: 'row', columnGap: space.sm },
+  wraps: { flexWrap: 'wrap' },
+  line: { paddingHorizontal: space.lg },
+  toEdges: { marginHorizontal: -space.lg },
+});

@@ -1,0 +1,33 @@
+import { Picker } from '@react-native-picker/picker';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DropdownFace, type DropdownProps } from './DropdownFace';
+
+/** The platform's own picker, unseen, over a face that looks like the app's other fields. */
+export function Dropdown<Value extends string>(props: DropdownProps<Value>) {
+  const { label, choices, value, onChange } = props;
+  const [focused, setFocused] = useState(false);
+  return (
+    <View>
+      <DropdownFace {...props} focused={focused} />
+      <Picker
+        aria-label={label}
+        accessibilityLabel={label}
+        prompt={label}
+        selectedValue={value}
+        onValueChange={(picked) => picked !== value && onChange(picked)}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={[StyleSheet.absoluteFill, styles.unseen]}
+      >
+        {choices.map((choice) => (
+          <Picker.Item key={choice.value} {...choice} />
+        ))}
+      </Picker>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  unseen: { opacity: 0, width: '100%', height: '100%', fontSize: 17 },
+});

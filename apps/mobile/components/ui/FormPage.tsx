@@ -1,0 +1,59 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState } from 'react';
+import { useStack } from '@/hooks/use-go';
+import { t } from '@/lib/i18n';
+import { ActionButton } from './ActionButton';
+import { AskDialog } from './AskDialog';
+import { Page, type PageProps } from './Page';
+
+interface FormPageProps extends PageProps {
+  /** From `useTypedForm`, whose `onSave` leaves the page. */
+  form: { save: () => void; saving: boolean; formState: { isDirty: boolean } };
+  saveLabel?: string;
+  danger?: boolean;
+}
+
+/** A form with its button at the foot. It asks before dropping what was typed. */
+export function FormPage({
+  form,
+  saveLabel = t('common.save'),
+  danger,
+  footer,
+  children,
+  ...page
+}: FormPageProps) {
+  const stack = useStack();
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  usePreventRemove(form.formState.isDirty && !form.saving, ({ data }) => setLeaving(data.action));
+
+  return (
+    <Page
+      {...page}
+      footer={
+        <>
+          <ActionButton
+            look="filled"
+            danger={danger}
+            label={saveLabel}
+            busy={form.saving}
+            onPress={form.save}
+          />
+          {footer}
+        </>
+      }
+    >
+      {children}
+      {leaving && (
+        <AskDialog
+          danger
+          title={t('common.unsaved.title')}
+          body={t('common.unsaved.body')}
+          cancelLabel={t('common.unsaved.keep')}
+          confirmLabel={t('common.discard')}
+          onConfirm={() => stack.dispatch(leaving)}
+          onClose={() => setLeaving(null)}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,57 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/theme/tokens';
+import { LargeTitle } from './PageBar';
+import { PageFrame } from './PageFrame';
+
+interface ListPageProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'data' | 'renderItem' | 'getItemType' | 'onEndReached' | 'ListFooterComponent'
+> {
+  title: string;
+  actions?: ReactNode;
+  /** Search, chips and whatever else stands between the title and the list. */
+  children?: ReactNode;
+  empty: ReactElement;
+}
+
+const Gap = () => <View style={styles.gap} />;
+const idOf = ({ id }: { id: string }) => id;
+// Otherwise the list chases its first row while a search reorders it.
+const STAY_PUT = { disabled: true };
+
+/** A tab that is one long list, of which only the rows in view are drawn. */
+export function ListPage<Item extends { id: string }>({
+  title,
+  actions,
+  children,
+  empty,
+  ...list
+}: ListPageProps<Item>) {
+  return (
+    <PageFrame>
+      <FlashList
+        {...list}
+        keyExtractor={idOf}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={STAY_PUT}
+        contentContainerStyle={styles.content}
+        ItemSeparatorComponent={Gap}
+        ListEmptyComponent={empty}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <LargeTitle title={title} actions={actions} />
+            {children}
+          </View>
+        }
+      />
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xl },
+  header: { gap: space.md, paddingBottom: space.md },
+  gap: { height: space.sm },
+});

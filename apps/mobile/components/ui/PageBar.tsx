@@ -1,0 +1,71 @@
+import { useContext, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStack } from '@/hooks/use-go';
+import { t } from '@/lib/i18n';
+import { size, space } from '@/theme/tokens';
+import { AppText } from './AppText';
+import { GlyphButton } from './GlyphButton';
+import { InDetailPane } from './SplitPanes';
+
+interface PageBarProps {
+  title?: string;
+  actions?: ReactNode;
+}
+
+/** The top of a page that was opened from another. Unlike a native header, its title wraps. */
+export function PageBar({ title, actions }: PageBarProps) {
+  const stack = useStack();
+  const besideList = useContext(InDetailPane);
+  return (
+    <View style={styles.bar}>
+      <View style={styles.side}>
+        {!besideList && (
+          <GlyphButton
+            icon="chevron-left"
+            label={t('common.back')}
+            onPress={() => stack.goBack()}
+          />
+        )}
+      </View>
+      {title ? (
+        <AppText kind="strong" heading={1} centered>
+          {title}
+        </AppText>
+      ) : null}
+      <View style={styles.side}>{actions}</View>
+    </View>
+  );
+}
+
+/** The top of a tab. */
+export function LargeTitle({ title, actions }: PageBarProps) {
+  return (
+    <View style={styles.large}>
+      <AppText kind="largeTitle" heading={1} maxFontSizeMultiplier={1.3}>
+        {title}
+      </AppText>
+      <View style={styles.side}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    pointerEvents: 'box-none',
+  },
+  large: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: space.md,
+    paddingTop: space.md,
+    paddingLeft: space.xs,
+  },
+  side: { flexDirection: 'row', gap: space.sm, minWidth: size.target, minHeight: size.target },
+});

@@ -1,0 +1,61 @@
+import { limits } from '@dogear/domain';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { usePalette } from '@/hooks/use-palette';
+import { t } from '@/lib/i18n';
+import { corner, size, space, textStyles } from '@/theme/tokens';
+import { Glyph } from './Glyph';
+import { GlyphButton } from './GlyphButton';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+}
+
+export function SearchField({ label, value, onChange }: SearchFieldProps) {
+  const palette = usePalette();
+  return (
+    <View style={styles.frame}>
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={palette.muted}
+        value={value}
+        onChangeText={onChange}
+        maxLength={limits.shortText}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        style={[styles.input, { backgroundColor: palette.fill, color: palette.text }]}
+      />
+      <View style={styles.glass}>
+        <Glyph name="magnify" />
+      </View>
+      {value !== '' && (
+        <View style={styles.clear}>
+          <GlyphButton
+            look="plain"
+            icon="close-circle"
+            label={t('common.clearSearch')}
+            onPress={() => onChange('')}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { justifyContent: 'center' },
+  input: {
+    fontFamily: textStyles.body.fontFamily,
+    fontSize: textStyles.body.fontSize,
+    minHeight: size.target,
+    paddingHorizontal: 40,
+    paddingVertical: space.sm,
+    borderRadius: corner.field,
+  },
+  glass: { position: 'absolute', left: space.md, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: 0 },
+});

@@ -1,0 +1,3 @@
+export type MedicalRoutes = {
+  RecordEditor: { dogId: string; recordId?: string; entryId?: string };
+};
