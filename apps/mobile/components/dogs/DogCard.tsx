@@ -1,0 +1,45 @@
+import { heartwormAlerts, type DogSummary } from '@dogear/domain';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { DogAvatar } from '@/components/pictures/DogAvatar';
+import { Glyph } from '@/components/ui/Glyph';
+import { RowCard } from '@/components/ui/RowCard';
+import { useToday } from '@/hooks/use-today';
+import { t } from '@/lib/i18n';
+import { dogSubtitle, shownStatus } from '@/lib/wording/dogs';
+import { StatusPill } from './StatusPill';
+
+interface DogCardProps {
+  dog: DogSummary;
+  selected?: boolean;
+  onOpen: (dogId: string) => void;
+}
+
+export const DogCard = memo(function DogCard({ dog, selected, onOpen }: DogCardProps) {
+  const today = useToday();
+  const [alert] = heartwormAlerts([dog], today);
+  const overdue = alert?.level === 'overdue';
+  return (
+    <RowCard
+      title={dog.name}
+      detail={dogSubtitle(dog, today)}
+      leading={<DogAvatar dog={dog} />}
+      selected={selected}
+      onPress={() => onOpen(dog.id)}
+      badges={
+        <>
+          {alert && (
+            <View role="img" aria-label={t(`dogs.alert.${alert.level}`)}>
+              <Glyph
+                name={overdue ? 'alert' : 'clock-alert'}
+                tone={overdue ? 'danger' : 'warning'}
+                size={20}
+              />
+            </View>
+          )}
+          <StatusPill status={shownStatus(dog)} />
+        </>
+      }
+    />
+  );
+});

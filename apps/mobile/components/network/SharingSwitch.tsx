@@ -1,0 +1,3 @@
+import type { DogFile } from '@dogear/domain';
+
+export const SharingSwitch = (_: { file: DogFile }) => null;
