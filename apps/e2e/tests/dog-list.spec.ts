@@ -1,0 +1,61 @@
+import { button, chip, heading, openTab, signIn, text } from '../support/app.ts';
+import { expect, test } from '../support/test.ts';
+import { viewports } from '../support/viewports.ts';
+
+const rows = (page) => page.getByRole('button', { name: /^\S.* (Available|Pending|On Hold) \S/ });
+
+test('acceptance check 12: Pending plus "lab" lists only Pending dogs with lab in breed or name', async ({
+  page,
+  admin,
+}) => {
+  for (const [name, breed, status] of [
+    ['Max', 'Labrador Retriever', 'Pending'],
+    ['Calabash', 'Beagle', 'Pending'],
+    ['Rex', 'Boxer', 'Pending'],
+    ['Daisy', 'Lab mix', 'Available'],
+  ]) {
+    await admin.write('createDog', {}, { name, breed, status });
+  }
+  await signIn(page, admin);
+  await openTab(page, 'Dogs');
+  await expect(rows(page)).toHaveCount(4);
+  await chip(page, 'Pending').click();
+  await page.getByRole('searchbox').fill('lab');
+
+  await expect(rows(page)).toHaveCount(2);
+  await expect(button(page, /^Max/)).toBeVisible();
+  await expect(button(page, /^Calabash/)).toBeVisible();
+});
+
+test('a count card opens exactly its dogs, whatever was searched before', async ({
+  page,
+  admin,
+}) => {
+  await admin.write('createDog', {}, { name: 'Max', status: 'Available' });
+  await admin.write('createDog', {}, { name: 'Rex', status: 'Available' });
+  await admin.addDog({ name: 'Daisy' });
+  await signIn(page, admin);
+  await openTab(page, 'Dogs');
+  await page.getByRole('searchbox').fill('nobody');
+  await expect(heading(page, 'No dogs match')).toBeVisible();
+
+  await openTab(page, 'Dashboard');
+  await button(page, 'Available: 2').click();
+  await expect(chip(page, 'Available')).toBeChecked();
+  await expect(rows(page)).toHaveCount(2);
+});
+
+for (const shape of ['tablet', 'uprightTablet'] as const) {
+  test(`a ${shape} shows the list and the dog side by side`, async ({ page, admin }) => {
+    await admin.addDog({ name: 'Biscuit', color: 'Brindle' });
+    await page.setViewportSize(viewports[shape]);
+    await signIn(page, admin);
+    await openTab(page, 'Dogs');
+    await button(page, /^Biscuit/).click();
+
+    await expect(text(page, 'Brindle')).toBeVisible();
+    const row = await button(page, /^Biscuit/).boundingBox();
+    const name = await heading(page, 'Biscuit').boundingBox();
+    expect(name.x).toBeGreaterThan(row.x + row.width);
+  });
+}
