@@ -20,6 +20,7 @@ describe('an age typed on 15 June 2026', () => {
     ['1y6m', '2024-12-15'],
     ['9 years 2 months.', '2017-04-15'],
     ['8 years 0 months.', '2018-06-15'],
+    ['34 years 0 months.', '1992-06-15'],
     ['10 days', '2026-06-05'],
   ])('%j means born about %s', (ageText, birthDate) =>
     expect(deskWithDog({ ageText }).dog).toMatchObject({ ageText, birthDate }),

@@ -4,7 +4,8 @@ import { addSpan, dateOf, daysBetween, type Day } from '../common/day.ts';
 import { limits } from '../common/limits.ts';
 import { optionalText } from '../common/text.ts';
 
-const OLDEST_YEARS = 30;
+// Shelters' own records hold ages of over 30, and those dogs must still go in.
+const OLDEST_YEARS = 40;
 const DAYS_PER_MONTH = 30;
 const WEEKS_SHOWN_AS_WEEKS = 16;
 
