@@ -7,6 +7,7 @@ import {
   runWithRenamedDog,
   summarize,
   type DogCommand,
+  type DogFile,
   type DogSlot,
 } from '@dogear/domain';
 import type { Caller } from './caller.ts';
@@ -44,14 +45,24 @@ function updateRunsOf({ world, rescueId }: Caller, dogId: string, slot: DogSlot)
   }
 }
 
+function indexParts(caller: Caller, { dog, records, documents, adopters, mergedIds }: DogFile) {
+  const { world, rescueId } = caller;
+  const partIds = [...records, ...documents, ...adopters].map(({ id }) => id);
+  for (const id of [...partIds, ...Object.keys(mergedIds)]) {
+    const holderId = world.dogOfPart.get(id) ?? dog.id;
+    if (holderId !== dog.id && ownSlot(world.dogs, holderId, rescueId)) {
+      throw new Refusal('conflict', "This id is already used in another dog's file.");
+    }
+    world.dogOfPart.set(id, dog.id);
+  }
+}
+
 export function saveFile(caller: Caller, dogId: string, slot: DogSlot): void {
   const { world, rescueId } = caller;
+  if (typeof slot === 'object') indexParts(caller, slot);
   world.dogs.set(dogId, { rescueId, slot });
   world.noteChange(rescueId, { kind: 'dog', id: dogId });
   updateRunsOf(caller, dogId, slot);
-  if (typeof slot !== 'object') return;
-  const partIds = [...slot.records, ...slot.documents, ...slot.adopters].map(({ id }) => id);
-  for (const id of [...partIds, ...Object.keys(slot.mergedIds)]) world.dogOfPart.set(id, dogId);
 }
 
 export function writeFile(caller: Caller, command: DogCommand) {
