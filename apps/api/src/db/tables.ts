@@ -1,0 +1,99 @@
+import type { DogFilter, Link, Role, SubjectKind } from '@dogear/domain';
+import { PostgresIntrospector, type Kysely } from 'kysely';
+
+/** Where a dog is listed, or what became of it. */
+export type Listing = DogFilter | 'draft' | 'deleted' | 'discarded';
+
+/** Every value is text, a 32-bit integer or null, so rows move between the databases as they are. */
+export interface Tables {
+  /** One row. A sync cursor from another `epoch` is worthless. */
+  installation: { id: number; epoch: string };
+  rescues: {
+    id: string;
+    name: string;
+    nameKey: string;
+    state: string;
+    contactEmail: string;
+    inviteCode: string;
+    createdAt: string;
+    /** Counts the rescue's writes. Raising it is the rescue's lock. */
+    revision: number;
+    /** The revision at which its profile, members or connections last changed. */
+    teamRevision: number;
+  };
+  accounts: {
+    id: string;
+    email: string;
+    displayName: string;
+    passwordHash: string;
+    rescueId: string | null;
+    role: Role | null;
+    resetCodeHash: string | null;
+    resetExpiresAt: string | null;
+  };
+  /** `id` is the hash of the token. */
+  signIns: { id: string; accountId: string; lastUsedAt: string };
+  /** One for each write that carried an Idempotency-Key, whose hash is the `id`. */
+  receipts: { id: string; accountId: string; outcome: string };
+  connections: Link;
+  /** `foster` is JSON, or null once deleted. */
+  fosters: { id: string; rescueId: string; nameKey: string; foster: string | null };
+  /** `file` is JSON, or null once deleted. Every other column is derived from it. */
+  dogs: {
+    id: string;
+    rescueId: string;
+    listing: Listing;
+    nameOrder: string;
+    nameKey: string;
+    breedKey: string;
+    chipKey: string;
+    fosterId: string | null;
+    alertSource: string | null;
+    partnerView: string | null;
+    dog: string | null;
+    file: string | null;
+  };
+  /** The dog that each record, document and adopter belongs to. */
+  dogParts: { id: string; rescueId: string; dogId: string };
+  /** `id` is a key of the media store. An object is in use while `removeAfter` is null. */
+  mediaObjects: { id: string; rescueId: string; removeAfter: string | null };
+  /** `run` is JSON, or null once deleted. */
+  runs: { id: string; ownerRescueId: string; run: string | null };
+  runDogs: { runId: string; dogId: string };
+  /** The last change to each thing that a rescue can read, or once could. */
+  changes: {
+    rescueId: string;
+    kind: SubjectKind;
+    id: string;
+    revision: number;
+    /** Lower is sent sooner. */
+    priority: number;
+    bytes: number;
+    gone: 0 | 1;
+  };
+}
+
+export type Database = Kysely<Tables>;
+export type TableName = keyof Tables;
+
+/** Each table's primary key. A table comes after those that it refers to. */
+export const primaryKeys: { [Name in TableName]: (keyof Tables[Name] & string)[] } = {
+  installation: ['id'],
+  rescues: ['id'],
+  accounts: ['id'],
+  signIns: ['id'],
+  receipts: ['accountId', 'id'],
+  connections: ['id'],
+  fosters: ['id'],
+  dogs: ['id'],
+  dogParts: ['id'],
+  mediaObjects: ['id'],
+  runs: ['id'],
+  runDogs: ['runId', 'dogId'],
+  changes: ['rescueId', 'kind', 'id'],
+};
+
+/** All tables of data, in dependency order. They are empty after the first migration. */
+export const tableNames = Object.keys(primaryKeys) as TableName[];
+
+export const isPostgres = (db: Database) => db.introspection instanceof PostgresIntrospector;
