@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App';
+import { keepAppOnDevice } from './lib/device/offline-start';
 
 registerRootComponent(App);
+keepAppOnDevice();

@@ -3,6 +3,7 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { mapValues } from 'es-toolkit/object';
 import { createURL } from 'expo-linking';
 import { useHeartbeat } from '@/hooks/use-heartbeat';
+import { useInterruptedPick } from '@/hooks/use-interrupted-pick';
 import { RescueContext } from '@/hooks/use-rescue';
 import type { Routes } from '@/lib/routes/routes';
 import { ChangesScreen } from '@/screens/ChangesScreen';
@@ -49,6 +50,7 @@ const linking: LinkingOptions<Routes> = {
 
 export function MemberNavigation({ rescue }: { rescue: LocalRescue }) {
   useHeartbeat(rescue);
+  useInterruptedPick(rescue);
   return (
     <RescueContext value={rescue}>
       <ScreenStack screens={screens} linking={linking} />

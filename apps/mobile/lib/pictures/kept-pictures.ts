@@ -6,11 +6,11 @@ const FOLDER = 'uploads';
 // A picture is known by its name alone, because iOS moves the app's folder on each update.
 const keptFile = (localUri: string) => new File(Paths.document, FOLDER, localUri);
 
-/** Copies a picture out of the cache, which the system may empty, and returns its lasting address. */
+/** Moves a picture out of the cache, which the system may empty, and returns its lasting address. */
 export async function keepPicture(cacheUri: string, id: string): Promise<string> {
   const localUri = `${id}.jpg`;
   new Directory(Paths.document, FOLDER).create({ idempotent: true });
-  await new File(cacheUri).copy(keptFile(localUri));
+  await new File(cacheUri).move(keptFile(localUri));
   return localUri;
 }
 

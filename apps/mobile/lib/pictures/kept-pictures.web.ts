@@ -4,11 +4,12 @@ import { createStore, del, get, set } from 'idb-keyval';
 // A picked `blob:` address dies on reload, so its bytes are kept.
 const store = createStore('dogear-uploads', 'pictures');
 
-const keptBlob = async (localUri: string) => (await get<Blob>(localUri, store)) ?? new Blob();
+export const keptBlob = async (localUri: string) =>
+  (await get<Blob>(localUri, store)) ?? new Blob();
 
-export async function keepPicture(blobUri: string, id: string): Promise<string> {
+export async function keepPicture(jpeg: Blob, id: string): Promise<string> {
   const localUri = `${id}.jpg`;
-  await set(localUri, await (await fetch(blobUri)).blob(), store);
+  await set(localUri, jpeg, store);
   return localUri;
 }
 

@@ -1,4 +1,4 @@
-import type { ProfilePatch, RawAnswers } from '@dogear/domain';
+import type { DocumentLabel, ProfilePatch, RawAnswers } from '@dogear/domain';
 import { shareDraft } from './draft-sharing.ts';
 import { typeIntoDraft } from './drafts.ts';
 import type { Edit } from './edit.ts';
@@ -8,7 +8,14 @@ import { dogIdsIn, publish } from './publish.ts';
 import { discardEntry, queueEdits, retryEntry } from './queueing.ts';
 import { oneAtATime, wipeShelf } from './shelf.ts';
 import { createSync, setReach } from './syncing.ts';
-import { addUploads, dropUploads, removeUpload, retryUpload, type NewUpload } from './uploads.ts';
+import {
+  addUploads,
+  dropUploads,
+  relabelUpload,
+  removeUpload,
+  retryUpload,
+  type NewUpload,
+} from './uploads.ts';
 
 const endedDraftIds = (edits: Edit[]) =>
   edits.flatMap((edit) =>
@@ -64,6 +71,8 @@ export async function openLocalRescue(options: PhoneOptions) {
 
     addUploads: (uploads: NewUpload[]) => thenSync(() => addUploads(phone, uploads)),
     retryUpload: (id: string) => thenSync(() => retryUpload(phone, id)),
+    relabelUpload: (id: string, label: DocumentLabel) =>
+      thenSync(() => relabelUpload(phone, id, label)),
     removeUpload: (id: string) => thenSync(() => removeUpload(phone, id)),
 
     /** Stops all work and leaves what is stored. */

@@ -1,4 +1,4 @@
-import type { UploadRequest } from '@dogear/domain';
+import type { Command, DocumentLabel, UploadRequest } from '@dogear/domain';
 import type { Phone } from './phone.ts';
 import { dogIdsIn } from './publish.ts';
 import type { Upload } from './state.ts';
@@ -18,13 +18,28 @@ export async function retryUpload({ uploads }: Phone, id: string): Promise<void>
   if (upload) await uploads.put([{ ...upload, failures: 0, failure: undefined }]);
 }
 
-/** Queues the deletion of a picture that reached the server before any pull brought it back. */
-export function unsendUpload(phone: Phone, { id: documentId, dogId }: Upload): Promise<void> {
-  const subjectName = phone.copy.dogs.get(dogId)?.name ?? '';
-  const command = { type: 'deleteDocument', dogId, documentId } as const;
+/** Queues a change to a picture that reached the server before any pull brought it back. */
+function queueFollowUp(phone: Phone, command: Command & { dogId: string }, at = phone.stamp()) {
+  const subjectName = phone.copy.dogs.get(command.dogId)?.name ?? '';
   return phone.queue.put([
-    { id: phone.device.newId(), at: phone.stamp(), today: phone.today(), subjectName, command },
+    { id: phone.device.newId(), at, today: phone.today(), subjectName, command },
   ]);
+}
+
+export const unsendUpload = (phone: Phone, { id: documentId, dogId }: Upload) =>
+  queueFollowUp(phone, { type: 'deleteDocument', dogId, documentId });
+
+export function resendLabel(phone: Phone, { id: documentId, dogId, label }: Upload) {
+  const body = { label, updatedAt: phone.stamp() };
+  return queueFollowUp(phone, { type: 'updateDocument', dogId, documentId, body }, body.updatedAt);
+}
+
+export async function relabelUpload(phone: Phone, id: string, label: DocumentLabel) {
+  const upload = phone.uploads.find(id);
+  if (!upload) return;
+  const relabelled = { ...upload, label };
+  await phone.uploads.put([relabelled]);
+  if (phone.acknowledged.has(id)) await resendLabel(phone, relabelled);
 }
 
 export async function removeUpload(phone: Phone, id: string): Promise<void> {
