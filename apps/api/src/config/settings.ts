@@ -48,7 +48,28 @@ const environmentSchema = z.object({
 });
 type Environment = z.infer<typeof environmentSchema>;
 
-export const settingNames = environmentSchema.keyof().options;
+const meanings: Record<keyof Environment, string> = {
+  PORT: 'the port to listen on (4280)',
+  HOST: 'the address to listen on (127.0.0.1)',
+  DATA_DIR: 'database, photos and backups (~/.dogear)',
+  DATABASE_URL: 'PostgreSQL, in place of the embedded database',
+  REQUESTS_PER_MINUTE: 'the limit for each sign-in',
+  TLS_CERT: 'a PEM file with the certificate chain',
+  TLS_KEY: "a PEM file with the certificate's key",
+  BEHIND_TLS_PROXY: 'true if a proxy in front provides HTTPS',
+  MEDIA_BUCKET_URL: 'an S3-compatible bucket for photos',
+  BACKUP_DIR: 'a folder for backups',
+  BACKUP_BUCKET_URL: 'an S3-compatible bucket for backups',
+  S3_ACCESS_KEY_ID: "the buckets' access key",
+  S3_SECRET_ACCESS_KEY: "that key's secret",
+  S3_REGION: "the buckets' region (us-east-1)",
+  LOG_LEVEL: `${logLevels.join(', ')} (info)`,
+};
+
+export const settingsHelp = () =>
+  Object.entries(meanings)
+    .map(([name, meaning]) => `  ${name.padEnd(22)}${meaning}`)
+    .join('\n');
 
 function readEnvironment(given: Record<string, string | undefined>): Environment {
   const read = environmentSchema.safeParse(mapValues(given, (value) => value?.trim() || undefined));

@@ -19,7 +19,7 @@ export async function databaseVersionOf(db: Database): Promise<number> {
   return Math.max(0, ...applied.map(({ version }) => version));
 }
 
-async function readableVersionOf(db: Database): Promise<number> {
+export async function readableVersionOf(db: Database): Promise<number> {
   const version = await databaseVersionOf(db);
   if (version <= latestDatabaseVersion) return version;
   throw new Error(
@@ -28,7 +28,7 @@ async function readableVersionOf(db: Database): Promise<number> {
 }
 
 /** One transaction that other processes wait for. Kysely's migrator takes no lock on SQLite. */
-const exclusively = (db: Database, work: (connection: Database) => Promise<void>) =>
+export const exclusively = (db: Database, work: (connection: Database) => Promise<void>) =>
   db.connection().execute(async (connection) => {
     const run = (statement: string) => sql.raw(statement).execute(connection);
     await run(isPostgres(db) ? 'begin' : 'begin immediate');
@@ -43,6 +43,21 @@ const exclusively = (db: Database, work: (connection: Database) => Promise<void>
     }
   });
 
+/** To be called within `exclusively`. */
+export async function applyMigrations(connection: Database, toVersion = latestDatabaseVersion) {
+  let version = await readableVersionOf(connection);
+  await connection.schema
+    .createTable('migrations')
+    .ifNotExists()
+    .addColumn('version', 'integer', (column) => column.primaryKey())
+    .execute();
+  for (const migration of migrations.slice(version, toVersion)) {
+    await migration(connection);
+    version += 1;
+    await withLedger(connection).insertInto('migrations').values({ version }).execute();
+  }
+}
+
 export interface MigrateOptions {
   /** Awaited before a database that holds data is changed. It may query `db`. */
   beforeMigrating?: () => Promise<unknown>;
@@ -56,17 +71,5 @@ export async function migrate(db: Database, options: MigrateOptions = {}): Promi
   if (found >= toVersion) return;
   if (found > 0) await beforeMigrating?.();
 
-  await exclusively(db, async (connection) => {
-    let version = await readableVersionOf(connection);
-    await connection.schema
-      .createTable('migrations')
-      .ifNotExists()
-      .addColumn('version', 'integer', (column) => column.primaryKey())
-      .execute();
-    for (const migration of migrations.slice(version, toVersion)) {
-      await migration(connection);
-      version += 1;
-      await withLedger(connection).insertInto('migrations').values({ version }).execute();
-    }
-  });
+  await exclusively(db, (connection) => applyMigrations(connection, toVersion));
 }

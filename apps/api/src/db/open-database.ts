@@ -12,10 +12,14 @@ export const embeddedDatabasePath = (dataDir: string) => join(dataDir, 'dogear.s
 const sqlitePackage =
   Number.parseInt(process.versions.node) >= 22 ? 'better-sqlite3-13' : 'better-sqlite3';
 
+export async function openSqliteFile(path: string, options?: Sqlite.Options) {
+  const driver: { default: typeof Sqlite } = await import(sqlitePackage);
+  return new driver.default(path, options);
+}
+
 async function openEmbedded(dataDir: string): Promise<SqliteDatabase> {
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
-  const driver: { default: typeof Sqlite } = await import(sqlitePackage);
-  const sqlite = new driver.default(embeddedDatabasePath(dataDir));
+  const sqlite = await openSqliteFile(embeddedDatabasePath(dataDir));
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');

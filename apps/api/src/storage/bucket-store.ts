@@ -5,8 +5,14 @@ import type { Bucket } from './place.ts';
 /** Under the 30 seconds that the app waits, so that it hears why. */
 const ANSWER_WITHIN_MS = 25_000;
 
+const clientFor = (bucket: Bucket) =>
+  new S3mini({ ...bucket, requestAbortTimeout: ANSWER_WITHIN_MS });
+
+/** False if there is no such bucket or the keys are refused. Rejects if there is no answer. */
+export const bucketAdmits = (bucket: Bucket) => clientFor(bucket).bucketExists();
+
 export function createBucketStore(bucket: Bucket): ObjectStore {
-  const s3 = new S3mini({ ...bucket, requestAbortTimeout: ANSWER_WITHIN_MS });
+  const s3 = clientFor(bucket);
   return {
     async put(key, bytes) {
       await s3.putObject(key, bytes);

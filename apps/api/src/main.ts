@@ -1,0 +1,19 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { createProgram } from './cli/program.ts';
+import { causeOf, OperatorError } from './config/operator-error.ts';
+
+// Once bundled, this file sits beside the web build.
+const webRoot = join(import.meta.dirname, 'web');
+
+// Whatever Dogear writes holds people's details.
+process.umask(0o077);
+
+try {
+  await createProgram(existsSync(join(webRoot, 'index.html')) ? webRoot : undefined).parseAsync();
+} catch (error) {
+  console.error(
+    error instanceof OperatorError ? error.message : `Dogear failed: ${causeOf(error)}`,
+  );
+  process.exit(1);
+}
