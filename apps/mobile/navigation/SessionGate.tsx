@@ -7,6 +7,7 @@ import { NewAccountScreen } from '@/screens/account/NewAccountScreen';
 import { ResetPasswordScreen } from '@/screens/account/ResetPasswordScreen';
 import { SignInScreen } from '@/screens/account/SignInScreen';
 import { WelcomeScreen } from '@/screens/account/WelcomeScreen';
+import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
 import { useSession } from '@/stores/session';
 import { resumeSession } from '@/stores/session-actions';
 import { MemberNavigation } from './MemberNavigation';
@@ -23,6 +24,7 @@ const newcomerScreens: ScreenTable = {
   Welcome: { component: WelcomeScreen },
   CreateRescue: { component: CreateRescueScreen },
   JoinRescue: { component: JoinRescueScreen },
+  DeleteAccount: { component: DeleteAccountScreen },
 };
 
 /** Shows the part of the app that this device's session has reached. */

@@ -1,3 +1,38 @@
-import type { DogFile } from '@dogear/domain';
+import { isShownToPartners, type Dog, type DogFile } from '@dogear/domain';
+import { Switch } from 'react-native-paper';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useAction } from '@/hooks/use-action';
+import { useLocalRescue } from '@/hooks/use-rescue';
+import { t } from '@/lib/i18n';
+import { space } from '@/theme/tokens';
 
-export const SharingSwitch = (_: { file: DogFile }) => null;
+function sharingOf(dog: Dog) {
+  if (!dog.sharedToNetwork) return 'off';
+  if (isShownToPartners(dog)) return 'shown';
+  return dog.closed ? 'closed' : 'waiting';
+}
+
+export function SharingSwitch({ file: { dog } }: { file: DogFile }) {
+  const rescue = useLocalRescue();
+  const share = useAction((sharedToNetwork: boolean) =>
+    rescue.submit({ type: 'updateDog', dogId: dog.id, body: { sharedToNetwork } }),
+  );
+  const label = t('network.sharing.label');
+  return (
+    <RowGroup label={t('common.tabs.Network')} footnote={t('network.sharing.what')}>
+      <ListRow
+        title={label}
+        detail={t(`network.sharing.${sharingOf(dog)}`)}
+        trailing={
+          <Switch
+            aria-label={label}
+            hitSlop={space.md}
+            value={dog.sharedToNetwork}
+            onValueChange={share.run}
+          />
+        }
+      />
+    </RowGroup>
+  );
+}

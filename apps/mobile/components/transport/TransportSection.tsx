@@ -1,3 +1,42 @@
-import type { DogFile } from '@dogear/domain';
+import { isCounted, type DogFile } from '@dogear/domain';
+import { useShallow } from 'zustand/react/shallow';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { useGo, useStack } from '@/hooks/use-go';
+import { useRescue } from '@/hooks/use-rescue';
+import { t } from '@/lib/i18n';
+import { nearestFirst } from '@/lib/transport/run-rows';
+import { spellDay } from '@/lib/wording/dates';
+import { dotted } from '@/lib/wording/dogs';
+import { spellRoute } from '@/lib/wording/runs';
 
-export const TransportSection = (_: { file: DogFile }) => null;
+export function TransportSection({ file: { dog } }: { file: DogFile }) {
+  const stack = useStack();
+  const go = useGo();
+  const runs = useRescue(
+    useShallow((state) =>
+      state.runs.filter((run) => run.dogRefs.some(({ dogId }) => dogId === dog.id)),
+    ),
+  );
+  const plan = {
+    label: t('transport.plan'),
+    onPress: () => stack.navigate('RunForm', { dogId: dog.id }),
+  };
+  return (
+    <Section title={t('common.tabs.Transport')} action={isCounted(dog) ? plan : undefined}>
+      <RowGroup>
+        {nearestFirst(runs).map((run) => (
+          <ListRow
+            key={run.id}
+            icon="truck-outline"
+            title={spellRoute(run)}
+            detail={dotted(t(`transport.status.${run.status}`), spellDay(run.date))}
+            onPress={() => go.toRun(run.id)}
+          />
+        ))}
+        {runs.length === 0 && <ListRow tone="muted" title={t('transport.noneForDog')} />}
+      </RowGroup>
+    </Section>
+  );
+}

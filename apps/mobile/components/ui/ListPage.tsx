@@ -11,6 +11,8 @@ interface ListPageProps<Item> extends Pick<
 > {
   title: string;
   actions?: ReactNode;
+  /** A `PageBar`, where the list was opened from another page. */
+  bar?: ReactNode;
   /** Search, chips and whatever else stands between the title and the list. */
   children?: ReactNode;
   empty: ReactElement;
@@ -25,12 +27,14 @@ const STAY_PUT = { disabled: true };
 export function ListPage<Item extends { id: string }>({
   title,
   actions,
+  bar,
   children,
   empty,
   ...list
 }: ListPageProps<Item>) {
   return (
     <PageFrame>
+      {bar}
       <FlashList
         {...list}
         keyExtractor={idOf}

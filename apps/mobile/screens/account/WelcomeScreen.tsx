@@ -34,6 +34,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       </RowGroup>
       <RowGroup footnote={t('account.first.signedInAs', { email: account.email })}>
         <ListRow
+          icon="account-remove-outline"
+          title={t('settings.deleteAccount.title')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+        <ListRow
           icon="logout"
           tone="danger"
           trailing={null}

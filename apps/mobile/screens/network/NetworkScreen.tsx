@@ -1,1 +1,24 @@
-export const NetworkScreen = () => null;
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { PartnerPage } from '@/components/network/PartnerPage';
+import { RescueDirectory } from '@/components/network/RescueDirectory';
+import { Signpost } from '@/components/ui/Signpost';
+import { SplitPanes } from '@/components/ui/SplitPanes';
+import { t } from '@/lib/i18n';
+import type { TabRoutes } from '@/lib/routes/routes';
+
+export function NetworkScreen({ route }: BottomTabScreenProps<TabRoutes, 'Network'>) {
+  const rescueId = route.params?.rescueId;
+  return (
+    <SplitPanes
+      list={<RescueDirectory openRescueId={rescueId} />}
+      detail={rescueId && <PartnerPage key={rescueId} rescueId={rescueId} />}
+      unchosen={
+        <Signpost
+          icon="account-group-outline"
+          title={t('network.choose')}
+          body={t('network.chooseBody')}
+        />
+      }
+    />
+  );
+}

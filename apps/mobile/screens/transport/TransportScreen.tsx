@@ -1,1 +1,24 @@
-export const TransportScreen = () => null;
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { RunList } from '@/components/transport/RunList';
+import { RunPage } from '@/components/transport/RunPage';
+import { Signpost } from '@/components/ui/Signpost';
+import { SplitPanes } from '@/components/ui/SplitPanes';
+import { t } from '@/lib/i18n';
+import type { TabRoutes } from '@/lib/routes/routes';
+
+export function TransportScreen({ route }: BottomTabScreenProps<TabRoutes, 'Transport'>) {
+  const runId = route.params?.runId;
+  return (
+    <SplitPanes
+      list={<RunList openRunId={runId} />}
+      detail={runId && <RunPage key={runId} runId={runId} />}
+      unchosen={
+        <Signpost
+          icon="truck-outline"
+          title={t('transport.list.choose')}
+          body={t('transport.list.chooseBody')}
+        />
+      }
+    />
+  );
+}

@@ -1,2 +1,3 @@
 export * from './connection.ts';
 export * from './partner-view.ts';
+export * from './relation.ts';

@@ -1,2 +1,3 @@
 export * from './run-rules.ts';
+export * from './run-view.ts';
 export * from './run.ts';

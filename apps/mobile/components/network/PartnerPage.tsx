@@ -1,0 +1,74 @@
+import { relationOf, stateNames, type Connection } from '@dogear/domain';
+import { useQuery } from '@tanstack/react-query';
+import { StyleSheet } from 'react-native';
+import { Absent } from '@/components/ui/Absent';
+import { AppText } from '@/components/ui/AppText';
+import { FactRow } from '@/components/ui/FactRow';
+import { ListPage } from '@/components/ui/ListPage';
+import { Page } from '@/components/ui/Page';
+import { PageBar } from '@/components/ui/PageBar';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Signpost, Spinner } from '@/components/ui/Signpost';
+import { useLiveRead } from '@/hooks/use-live-read';
+import { useIsAdmin } from '@/hooks/use-rescue';
+import { useConnection } from '@/hooks/use-team';
+import { t } from '@/lib/i18n';
+import { callServer } from '@/stores/call-server';
+import { space } from '@/theme/tokens';
+import { EndConnectionButton } from './EndConnectionButton';
+import { PartnerDogCard } from './PartnerDogCard';
+import { ReadFailure } from './ReadFailure';
+
+function SharedDogs({ connection }: { connection: Connection }) {
+  const { id: rescueId, name, state, contactEmail = '' } = connection.rescue;
+  const isAdmin = useIsAdmin();
+  const dogs = useQuery({
+    ...useLiveRead('partnerDogs', rescueId),
+    queryFn: () => callServer('listPartnerDogs', { rescueId }),
+  });
+  const whyEmpty = {
+    pending: <Spinner />,
+    error: <ReadFailure query={dogs} />,
+    success: (
+      <Signpost
+        icon="dog"
+        title={t('network.partner.noDogs')}
+        body={t('network.partner.noDogsBody')}
+      />
+    ),
+  };
+  return (
+    <ListPage
+      bar={<PageBar actions={isAdmin && <EndConnectionButton connection={connection} />} />}
+      title={name}
+      data={dogs.isSuccess ? dogs.data : []}
+      renderItem={({ item }) => <PartnerDogCard dog={item} />}
+      empty={whyEmpty[dogs.status]}
+    >
+      <RowGroup>
+        <FactRow label={t('account.rescue.state')} value={stateNames[state] ?? state} />
+        <FactRow label={t('account.rescue.contactEmail')} value={contactEmail} />
+      </RowGroup>
+      <AppText kind="groupLabel" tone="muted" heading={2} style={styles.label}>
+        {t('network.partner.dogs')}
+      </AppText>
+    </ListPage>
+  );
+}
+
+export function PartnerPage({ rescueId }: { rescueId: string }) {
+  const connection = useConnection(rescueId);
+  if (connection && relationOf(connection) === 'partner')
+    return <SharedDogs connection={connection} />;
+  return (
+    <Page title={t('common.tabs.Network')}>
+      <Absent
+        icon="link-off"
+        title={t('network.partner.gone')}
+        body={t('network.partner.goneBody')}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ label: { paddingTop: space.md, paddingHorizontal: space.xs } });

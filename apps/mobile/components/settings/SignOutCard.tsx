@@ -1,0 +1,46 @@
+import Constants from 'expo-constants';
+import { useState } from 'react';
+import { AskDialog } from '@/components/ui/AskDialog';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useUnsentWork } from '@/hooks/use-unsent-work';
+import { t } from '@/lib/i18n';
+import { dotted } from '@/lib/wording/dogs';
+import { useSession } from '@/stores/session';
+import { signOut } from '@/stores/session-actions';
+import { UnsentWarning } from './UnsentWarning';
+
+export function SignOutCard() {
+  const [asking, setAsking] = useState(false);
+  const losesWork = useUnsentWork() !== '';
+  const { host } = new URL(useSession(({ serverUrl }) => serverUrl));
+  const about = dotted(
+    t('settings.version', { version: Constants.expoConfig?.version }),
+    t('account.server.current', { host }),
+  );
+  return (
+    <>
+      <RowGroup footnote={about}>
+        <ListRow
+          icon="logout"
+          tone="danger"
+          trailing={null}
+          title={t('account.signOut')}
+          onPress={() => setAsking(true)}
+        />
+      </RowGroup>
+      {asking && (
+        <AskDialog
+          danger
+          title={t('settings.signOut.title')}
+          body={t('settings.signOut.body')}
+          confirmLabel={t(losesWork ? 'settings.signOut.anyway' : 'account.signOut')}
+          onConfirm={signOut}
+          onClose={() => setAsking(false)}
+        >
+          {losesWork && <UnsentWarning />}
+        </AskDialog>
+      )}
+    </>
+  );
+}
