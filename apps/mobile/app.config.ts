@@ -14,6 +14,7 @@ const config: ExpoConfig = {
   description: 'Intake, medical records and placement for dog rescues.',
   scheme: 'dogear',
   version,
+  icon: './assets/icon.png',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   ios: {
@@ -21,12 +22,29 @@ const config: ExpoConfig = {
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
   },
-  android: { package: appId, allowBackup: false },
-  web: { output: 'single', lang: 'en' },
+  android: {
+    package: appId,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/themed-icon.png',
+      backgroundColor: '#0062c6',
+    },
+  },
+  web: { output: 'single', lang: 'en', favicon: './assets/favicon.png' },
   experiments: { baseUrl: process.env.WEB_BASE_PATH },
   plugins: [
     'expo-font',
     'expo-image',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/mark.png',
+        imageWidth: 120,
+        backgroundColor: '#f2f2f7',
+        dark: { image: './assets/mark.png', backgroundColor: '#000000' },
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',
