@@ -1,21 +1,15 @@
-import { ageOn, traits, type Dog } from '@dogear/domain';
+import { traits, type Dog } from '@dogear/domain';
 import { FactRow } from '@/components/ui/FactRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { useStack } from '@/hooks/use-go';
 import { t } from '@/lib/i18n';
 import { spellDay } from '@/lib/wording/dates';
-import { spellSex } from '@/lib/wording/dogs';
+import { spellBirthDate, spellSex } from '@/lib/wording/dogs';
 import type dogWords from '@/lib/i18n/locales/en/dogs.json';
 
 const fact = (field: keyof typeof dogWords.field, value: string | null | false) =>
   value ? <FactRow key={field} label={t(`dogs.field.${field}`)} value={value} /> : null;
-
-function spellBirthDate(dog: Dog) {
-  if (!dog.birthDate) return null;
-  const value = spellDay(dog.birthDate);
-  return ageOn(dog, dog.birthDate)?.estimated ? t('dogs.about', { value }) : value;
-}
 
 export function ProfileSection({ dog }: { dog: Dog }) {
   const stack = useStack();

@@ -21,6 +21,12 @@ export function spellAge(dog: Aged, today: Day): string | null {
   return age.estimated ? t('dogs.about', { value }) : value;
 }
 
+export function spellBirthDate(dog: Aged) {
+  if (!dog.birthDate) return null;
+  const value = spellDay(dog.birthDate);
+  return ageOn(dog, dog.birthDate)?.estimated ? t('dogs.about', { value }) : value;
+}
+
 export const spellWeight = (weightLb: number | null) =>
   weightLb === null ? null : t('dogs.pounds', { weight: weightLb });
 
