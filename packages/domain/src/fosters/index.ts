@@ -1,1 +1,2 @@
 export * from './foster.ts';
+export * from './foster-homes.ts';

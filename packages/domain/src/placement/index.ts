@@ -7,3 +7,7 @@ export * from './move.ts';
 export * from './placement-inputs.ts';
 export * from './status-rules.ts';
 export * from './days-in-care.ts';
+export * from './adoption-cautions.ts';
+export * from './phone-number.ts';
+export * from './returning-applicants.ts';
+export * from './whereabouts.ts';
