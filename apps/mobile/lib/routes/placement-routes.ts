@@ -1,5 +1,6 @@
 export type PlacementRoutes = {
   AdopterForm: { dogId: string; adopterId?: string; entryId?: string };
   Foster: { fosterId: string };
-  FosterForm: { fosterId?: string; entryId?: string } | undefined;
+  /** A new foster starts from `name`, and takes the dog `dogId` as it is saved. */
+  FosterForm: { fosterId?: string; entryId?: string; dogId?: string; name?: string } | undefined;
 };

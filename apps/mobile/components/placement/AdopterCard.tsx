@@ -1,0 +1,45 @@
+import { currentAdopter, isInCare } from '@dogear/domain';
+import { CardButtons } from '@/components/contact/CardButtons';
+import { contactFacts } from '@/components/contact/contact-facts';
+import { ContactHead } from '@/components/contact/ContactHead';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { t } from '@/lib/i18n';
+import { spellOutcome } from '@/lib/wording/placement';
+import { EditAdopterButton } from './EditAdopterButton';
+import type { PlacementPartProps } from './PlacementDialog';
+
+/** The open applicant, or the person who has adopted the dog. */
+export function AdopterCard({ file, onAsk }: PlacementPartProps) {
+  const adopter = currentAdopter(file);
+  if (!adopter) return null;
+
+  const isOpen = adopter.outcome === null;
+  return (
+    <RowGroup label={t(isOpen ? 'placement.applicant' : 'placement.adopter')}>
+      <ContactHead
+        contact={adopter}
+        detail={spellOutcome(adopter)}
+        trailing={<EditAdopterButton look="plain" adopter={adopter} />}
+      />
+      {contactFacts(adopter)}
+      {isOpen && (
+        <CardButtons>
+          <ActionButton
+            compact
+            label={t('placement.end.action')}
+            onPress={() => onAsk({ to: 'endApplication', adopter })}
+          />
+          {isInCare(file.dog) && (
+            <ActionButton
+              compact
+              label={t('placement.adopt.action')}
+              spokenLabel={t('placement.adopt.actionBy', { name: adopter.name })}
+              onPress={() => onAsk({ to: 'adopt', adopter })}
+            />
+          )}
+        </CardButtons>
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,26 @@
+import { missingPerson } from '@dogear/domain';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Callout } from '@/components/ui/Callout';
+import { useStack } from '@/hooks/use-go';
+import { t } from '@/lib/i18n';
+import type { PlacementPartProps } from './PlacementDialog';
+
+/** Offers the form for as long as a status lacks the adopter or foster that it implies. */
+export function MissingPerson({ file: { dog }, onAsk }: PlacementPartProps) {
+  const stack = useStack();
+  const missing = missingPerson(dog);
+  if (!missing) return null;
+
+  const offers = {
+    adopter: {
+      label: t('placement.addAdopter'),
+      onPress: () => stack.navigate('AdopterForm', { dogId: dog.id }),
+    },
+    foster: { label: t('fosters.choose'), onPress: () => onAsk({ to: 'chooseFoster' }) },
+  };
+  return (
+    <Callout text={t(`placement.missing.${missing}`, { dog: dog.name })}>
+      <ActionButton compact {...offers[missing]} />
+    </Callout>
+  );
+}

@@ -1,0 +1,41 @@
+import { currentAdopter, personalDetails, type Contact, type DogFile } from '@dogear/domain';
+import { useFormContext } from 'react-hook-form';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Callout } from '@/components/ui/Callout';
+import { useFoster } from '@/hooks/use-fosters';
+import { t } from '@/lib/i18n';
+
+function consequenceOf(file: DogFile): string | undefined {
+  const rival = currentAdopter(file);
+  if (file.dog.closed || rival?.outcome === 'adopted') {
+    return t('placement.form.tooLate', { dog: file.dog.name });
+  }
+  return rival && t('placement.form.replaces', { name: rival.name });
+}
+
+/** Above a new adopter's fields: what saving will do to anyone else, and the foster's shortcut. */
+export function NewAdopterLead({ file, adopterId }: { file: DogFile; adopterId: string }) {
+  const { setValue } = useFormContext<Contact>();
+  const foster = useFoster(file.dog.fosterId);
+  // Once saved, this person is the dog's applicant while the form is still sliding away.
+  const consequence = file.dog.adopterId !== adopterId && consequenceOf(file);
+
+  function fillFrom(contact: Contact) {
+    for (const field of personalDetails) {
+      setValue(field, contact[field], { shouldDirty: true, shouldValidate: true });
+    }
+  }
+
+  return (
+    <>
+      {consequence && <Callout text={consequence} />}
+      {foster && (
+        <ActionButton
+          icon="home-heart"
+          label={t('placement.form.fosterAdopts')}
+          onPress={() => fillFrom(foster)}
+        />
+      )}
+    </>
+  );
+}
