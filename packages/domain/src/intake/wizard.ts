@@ -1,0 +1,63 @@
+import type { Day } from '../common/day.ts';
+import { isBlank, isUnwritten } from '../common/last-write.ts';
+import type { DogFile } from '../dogs/dog-file.ts';
+import type { ProfilePatch } from '../dogs/dog-inputs.ts';
+import { traits } from '../dogs/dog.ts';
+import type { RecordEntry } from '../medical/record-inputs.ts';
+import { keptRecordId } from '../medical/record-rules.ts';
+import { answersOfHistory, readHistory } from './history-answers.ts';
+import { answersOfProfile, readProfile } from './profile-answers.ts';
+import type { RawAnswers } from './progress.ts';
+
+export const intakeSteps = ['identity', 'source', 'medical', 'behavior', 'photos'] as const;
+export type IntakeStep = (typeof intakeSteps)[number];
+
+const profileAnswersOf: Partial<Record<IntakeStep, string[]>> = {
+  identity: ['name', 'breed', 'sex', 'ageText', 'weightLb', 'color', 'microchip'],
+  source: ['intakeDate', 'sourceType', 'shelterId', 'sourceNotes'],
+  behavior: [...traits, 'behaviorNotes'],
+};
+
+/** The number of the step that asks for an answer. */
+export function stepAsking(key: string): number {
+  const step = intakeSteps.find((name) => profileAnswersOf[name]?.includes(key)) ?? 'medical';
+  return intakeSteps.indexOf(step) + 1;
+}
+
+/** The dog and the records that a draft's answers describe, and what is wrong with any of them. */
+export function readIntake(dogId: string, answers: RawAnswers, today: Day) {
+  const { profile, errors } = readProfile(answers, today);
+  const { intakeDate = today, birthDate = null } = profile;
+  const medical = readHistory(answers, { id: dogId, intakeDate, birthDate }, today);
+  return {
+    profile,
+    history: medical.history,
+    records: Object.values(medical.history),
+    errors: { ...errors, ...medical.errors },
+  };
+}
+export type IntakeReading = ReturnType<typeof readIntake>;
+
+/** The answers behind a finish that the server refused, so that it can be mended in the wizard. */
+export const answersOfFinish = (
+  dogId: string,
+  { records = [], ...profile }: ProfilePatch & { records?: RecordEntry[] },
+): RawAnswers => ({ ...answersOfProfile(profile), ...answersOfHistory(dogId, records) });
+
+/** Whether a draft knows something that the file of its finished dog does not. */
+export function addsToFile(file: DogFile, answers: RawAnswers, today: Day): boolean {
+  const { dog } = file;
+  const { profile, records } = readIntake(dog.id, answers, today);
+  const fillsField = (field: keyof ProfilePatch) =>
+    field !== 'firstPhotoId' &&
+    field !== 'ageText' &&
+    !isBlank(profile[field]) &&
+    isUnwritten(dog, field, dog[field]);
+  function isMissing({ id = '', result }: RecordEntry) {
+    const held = file.records.find((record) => record.id === keptRecordId(file, id));
+    return held ? result === 'positive' && held.result !== result : !file.deletedIds.includes(id);
+  }
+  return (
+    (Object.keys(profile) as (keyof ProfilePatch)[]).some(fillsField) || records.some(isMissing)
+  );
+}
