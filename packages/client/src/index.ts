@@ -6,5 +6,6 @@ export { isStorageFull } from './offline/file-cache.ts';
 export { openLocalRescue, type LocalRescue } from './offline/local-rescue.ts';
 export type { Device } from './offline/phone.ts';
 export { NewerStorage, type DeviceStorage } from './offline/shelf.ts';
+export { draftStanding, listedDraftIds, shownDraft } from './offline/shown-draft.ts';
 export type * from './offline/state.ts';
 export type { NewUpload } from './offline/uploads.ts';

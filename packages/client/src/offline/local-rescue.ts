@@ -1,6 +1,6 @@
 import type { DocumentLabel, ProfilePatch, RawAnswers } from '@dogear/domain';
 import { shareDraft } from './draft-sharing.ts';
-import { typeIntoDraft } from './drafts.ts';
+import { dropEmptyDrafts, typeIntoDraft } from './drafts.ts';
 import type { Edit } from './edit.ts';
 import { loadFiles } from './load-files.ts';
 import { openPhone, type PhoneOptions } from './phone.ts';
@@ -30,6 +30,7 @@ export async function openLocalRescue(options: PhoneOptions) {
   const draftIds = stored.filter((dog) => dog.draft).map(({ id }) => id);
   await phone.copy.files.load([...queuedIds, ...draftIds]);
   publish(phone, [...stored.map(({ id }) => id), ...queuedIds]);
+  await dropEmptyDrafts(phone);
 
   const sync = createSync(phone);
   const inTurn = oneAtATime();
@@ -68,6 +69,8 @@ export async function openLocalRescue(options: PhoneOptions) {
       typeIntoDraft(phone, id, step, changed),
     shareDraft: (id: string, profile: ProfilePatch) =>
       thenSync(() => shareDraft(phone, id, profile)),
+    /** Drops a draft that was never shared. A shared one ends with a `discardDraft` edit. */
+    forgetDraft: (id: string) => phone.drafts.remove([id]),
 
     addUploads: (uploads: NewUpload[]) => thenSync(() => addUploads(phone, uploads)),
     retryUpload: (id: string) => thenSync(() => retryUpload(phone, id)),

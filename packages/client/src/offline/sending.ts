@@ -1,5 +1,5 @@
 import { Refusal, subjectOf } from '@dogear/domain';
-import { isDraftSave, takeBackDraftSave } from './drafts.ts';
+import { isDraftSave, takeBackDraftSave, unshareAnswers } from './drafts.ts';
 import { tell } from './notices.ts';
 import type { Phone } from './phone.ts';
 import { dogIdsIn, publish } from './publish.ts';
@@ -41,7 +41,9 @@ async function sendEntry(phone: Phone, entry: QueueEntry): Promise<void> {
     const answer: unknown = await phone.api.call(command.type, command as never, {
       idempotencyKey: id,
     });
-    const { lostFields = [] } = (answer ?? {}) as { lostFields?: string[] };
+    const { lostFields = [], draft } = (answer ?? {}) as { lostFields?: string[]; draft?: boolean };
+    // A dog that a teammate has finished took none of these answers.
+    if (isDraftSave(command) && draft === false) await unshareAnswers(phone, command);
     if (lostFields.length > 0) {
       await tell(phone, [{ id, at, subjectName, kind: 'lost', command, lostFields }]);
     }

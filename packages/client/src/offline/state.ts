@@ -47,6 +47,8 @@ export interface LocalDraft extends OwnItem {
   answers: RawAnswers;
   /** The answers changed here since the draft was last queued to the server. */
   unshared: string[];
+  /** A teammate discarded it, so it lives on this phone alone until it is finished. */
+  discarded?: boolean;
 }
 
 export type ServerReach = 'online' | 'offline' | 'troubled';
