@@ -1,6 +1,7 @@
 import type { DogFile } from '@dogear/domain';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { NextDogOffer } from '@/components/intake/NextDogOffer';
 import { MedicalSection } from '@/components/medical/MedicalSection';
 import { SharingSwitch } from '@/components/network/SharingSwitch';
 import { DocumentsSection } from '@/components/pictures/DocumentsSection';
@@ -38,6 +39,7 @@ function FilePage({ file }: { file: DogFile }) {
               </AppText>
               {facts ? <AppText tone="muted">{facts}</AppText> : null}
             </View>
+            <NextDogOffer dogId={file.dog.id} />
             <StatusPicker file={file} />
             <DogFigures file={file} />
           </View>

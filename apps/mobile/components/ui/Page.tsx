@@ -11,6 +11,7 @@ export interface PageProps {
   /** `bar` has Back; `large` scrolls with the page, as on a tab. */
   header?: 'bar' | 'large' | 'none';
   actions?: ReactNode;
+  closeLabel?: string;
   /** Stays at the foot, above the keyboard. */
   footer?: ReactNode;
   wide?: boolean;
@@ -23,6 +24,7 @@ export function Page({
   title,
   header = 'bar',
   actions,
+  closeLabel,
   footer,
   wide,
   hideSyncLine = Boolean(footer),
@@ -32,7 +34,7 @@ export function Page({
   const borderColor = usePalette().hairline;
   return (
     <PageFrame hideSyncLine={hideSyncLine}>
-      {header === 'bar' && <PageBar title={title} actions={actions} />}
+      {header === 'bar' && <PageBar title={title} actions={actions} closeLabel={closeLabel} />}
       <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
         <Column wide={wide} style={styles.content}>
           {header === 'large' && <LargeTitle title={title} actions={actions} />}

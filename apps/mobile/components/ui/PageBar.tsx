@@ -10,10 +10,12 @@ import { InDetailPane } from './SplitPanes';
 interface PageBarProps {
   title?: string;
   actions?: ReactNode;
+  /** Makes Back a cross with this label, for a page that has a Back of its own. */
+  closeLabel?: string;
 }
 
 /** The top of a page that was opened from another. Unlike a native header, its title wraps. */
-export function PageBar({ title, actions }: PageBarProps) {
+export function PageBar({ title, actions, closeLabel }: PageBarProps) {
   const stack = useStack();
   const besideList = useContext(InDetailPane);
   return (
@@ -21,8 +23,8 @@ export function PageBar({ title, actions }: PageBarProps) {
       <View style={styles.side}>
         {!besideList && (
           <GlyphButton
-            icon="chevron-left"
-            label={t('common.back')}
+            icon={closeLabel ? 'close' : 'chevron-left'}
+            label={closeLabel ?? t('common.back')}
             onPress={() => stack.goBack()}
           />
         )}

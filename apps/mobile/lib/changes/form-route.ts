@@ -13,7 +13,7 @@ export function formRouteOf({ id, command, refusal }: QueueEntry): FormRoute | n
   switch (command.type) {
     case 'finishIntake':
       return entryId
-        ? ['Intake', { draftId: command.dogId, entryId }]
+        ? ['Intake', { draftId: command.dogId }]
         : ['EditProfile', { dogId: command.dogId }];
     case 'updateDog':
       return command.body.status ? null : ['EditProfile', { dogId: command.dogId, entryId }];

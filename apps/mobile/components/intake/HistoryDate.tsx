@@ -1,0 +1,64 @@
+import type { HistorySlot } from '@dogear/domain';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Glyph } from '@/components/ui/Glyph';
+import { Touchable } from '@/components/ui/Touchable';
+import { useAnswer, useAnswerSheet, useSheet } from '@/hooks/use-answer';
+import { useToday } from '@/hooks/use-today';
+import { t } from '@/lib/i18n';
+import { spellDay } from '@/lib/wording/dates';
+import { size, space } from '@/theme/tokens';
+import { AnswerDate } from './AnswerFields';
+
+interface HistoryDateProps {
+  slot: HistorySlot;
+  what: string;
+  /** It wears off, so without a date it protects for no known time. */
+  expires?: boolean;
+}
+
+/** When something was given, or that nobody knows, with the due date that follows from it. */
+export function HistoryDate({ slot, what, expires }: HistoryDateProps) {
+  const sheet = useAnswerSheet();
+  const today = useToday();
+  const name = `${slot}Date`;
+  const unknown = !useAnswer(name).trim();
+  const nextDue = useSheet(({ history }) => history?.[slot]?.nextDue);
+  const toggle = () => sheet.pick({ [name]: unknown ? sheet.answers().intakeDate || today : '' });
+  return (
+    <View style={styles.date}>
+      <AnswerDate name={name} label={t('intake.medical.date', { what })} />
+      <View style={styles.beneath}>
+        <Touchable
+          role="checkbox"
+          aria-label={t('intake.medical.undated', { what })}
+          aria-checked={unknown}
+          onPress={toggle}
+          style={styles.toggle}
+        >
+          <Glyph
+            name={unknown ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            tone={unknown ? 'action' : 'muted'}
+          />
+          <AppText kind="detail">{t('medical.dateUnknown')}</AppText>
+        </Touchable>
+        <AppText kind="small" tone="muted">
+          {nextDue && t('intake.medical.nextDue', { day: spellDay(nextDue) })}
+          {unknown && expires && t('intake.medical.notUpToDate')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  date: { marginBottom: -space.sm },
+  beneath: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  toggle: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: size.target },
+});

@@ -1,0 +1,43 @@
+import { microchipSchema } from '@dogear/domain';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Callout } from '@/components/ui/Callout';
+import { useAnswer } from '@/hooks/use-answer';
+import { useStack } from '@/hooks/use-go';
+import { useRescue } from '@/hooks/use-rescue';
+import { t } from '@/lib/i18n';
+import { AnswerText } from './AnswerFields';
+
+interface MicrochipAnswerProps {
+  name?: string;
+  /** The dog whose chip this is, if it has a file already. */
+  dogId?: string;
+}
+
+export function MicrochipAnswer({ name = 'microchip', dogId }: MicrochipAnswerProps) {
+  const stack = useStack();
+  const value = microchipSchema.safeParse(useAnswer(name)).data;
+  const holder = useRescue(({ dogs }) =>
+    value ? dogs.find((dog) => dog.keys.chip === value && dog.id !== dogId && !dog.draft) : null,
+  );
+  return (
+    <>
+      <AnswerText
+        name={name}
+        label={t('dogs.field.microchip')}
+        keyboard="figures"
+        hint={value ? t('intake.identity.savedAs', { value }) : t('intake.identity.chipHint')}
+      />
+      {holder && (
+        <Callout text={t('intake.identity.chipTaken', { name: holder.name })}>
+          {/* On a page of its own, on a tablet too, so that Back returns to this form. */}
+          <ActionButton
+            compact
+            look="plain"
+            label={t('intake.openDog', { name: holder.name })}
+            onPress={() => stack.push('Dog', { dogId: holder.id })}
+          />
+        </Callout>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { knownValues, suggesterOf, type SuggestedField } from '@dogear/domain';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ListRow } from '@/components/ui/ListRow';
+import { Rows } from '@/components/ui/RowGroup';
+import { useAnswerSheet, useSheet } from '@/hooks/use-answer';
+import { usePalette } from '@/hooks/use-palette';
+import { useRescue } from '@/hooks/use-rescue';
+import { t } from '@/lib/i18n';
+import { corner, space } from '@/theme/tokens';
+import { AnswerText } from './AnswerFields';
+
+interface SuggestedAnswerProps {
+  name: string;
+  label: string;
+  values: readonly string[];
+}
+
+/** They outlast the field's focus, which a tap or a Tab towards them takes away. */
+function Suggestions({ name, label, values }: SuggestedAnswerProps) {
+  const sheet = useAnswerSheet();
+  const backgroundColor = usePalette().fill;
+  const suggest = useMemo(() => suggesterOf(values), [values]);
+  const typed = useSheet(({ answers, latest }) => (latest === name && answers[name]) || '');
+  const suggestions = suggest(typed);
+  if (suggestions.length === 0) return null;
+
+  function pick(value: string) {
+    sheet.pick({ [name]: value });
+    sheet.focus(name);
+  }
+  return (
+    <View
+      role="group"
+      aria-label={t('intake.suggestions', { label })}
+      style={[styles.list, { backgroundColor }]}
+    >
+      <Rows>
+        {suggestions.map((value) => (
+          <ListRow key={value} title={value} trailing={null} onPress={() => pick(value)} />
+        ))}
+      </Rows>
+    </View>
+  );
+}
+
+/** A field that takes any text, and offers known values as it is typed. */
+export function SuggestedAnswer(props: SuggestedAnswerProps) {
+  return (
+    <View>
+      <AnswerText name={props.name} label={props.label} keyboard="name" />
+      <Suggestions {...props} />
+    </View>
+  );
+}
+
+/** Breed or color, with the rescue's own past values offered first. */
+export function LooksAnswer({ field, name = field }: { field: SuggestedField; name?: string }) {
+  const dogs = useRescue((state) => state.dogs);
+  const values = useMemo(() => knownValues(field, dogs), [field, dogs]);
+  return <SuggestedAnswer name={name} label={t(`dogs.field.${field}`)} values={values} />;
+}
+
+const styles = StyleSheet.create({ list: { marginTop: space.xs, borderRadius: corner.field } });

@@ -1,0 +1,17 @@
+import { weightSchema } from '@dogear/domain';
+import { useAnswer } from '@/hooks/use-answer';
+import { t } from '@/lib/i18n';
+import { spellWeight } from '@/lib/wording/dogs';
+import { AnswerText } from './AnswerFields';
+
+export function WeightAnswer({ name = 'weightLb' }: { name?: string }) {
+  const value = spellWeight(weightSchema.safeParse(useAnswer(name)).data ?? null);
+  return (
+    <AnswerText
+      name={name}
+      label={t('dogs.field.weightLb')}
+      keyboard="figures"
+      hint={value ? t('intake.identity.savedAs', { value }) : t('intake.identity.weightHint')}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import type { Dog } from '@dogear/domain';
+import { WithDogFile } from '@/components/dogs/WithDogFile';
+import { BehaviorFields } from '@/components/intake/BehaviorFields';
+import { IdentityFields } from '@/components/intake/IdentityFields';
+import { SourceFields } from '@/components/intake/SourceFields';
+import { FormPage } from '@/components/ui/FormPage';
+import { Group } from '@/components/ui/Group';
+import { SheetContext } from '@/hooks/use-answer';
+import { useStack } from '@/hooks/use-go';
+import { useProfileEdit } from '@/hooks/use-profile-edit';
+import { toastDone } from '@/lib/feedback/toast';
+import { t } from '@/lib/i18n';
+import type { ScreenProps } from '@/lib/routes/routes';
+
+function ProfileForm({ dog, entryId }: { dog: Dog; entryId?: string }) {
+  const stack = useStack();
+  const form = useProfileEdit(dog, entryId, () => {
+    toastDone(t('common.saved'));
+    stack.goBack();
+  });
+  return (
+    <SheetContext value={form.sheet}>
+      <FormPage form={form} title={t('dogs.detail.editProfile')}>
+        <Group label={t('intake.step.identity.title')}>
+          <IdentityFields dogId={dog.id} />
+        </Group>
+        <Group label={t('intake.step.source.title')}>
+          <SourceFields />
+        </Group>
+        <Group label={t('intake.step.behavior.title')}>
+          <BehaviorFields />
+        </Group>
+      </FormPage>
+    </SheetContext>
+  );
+}
+
+export const EditProfileScreen = ({ route: { params } }: ScreenProps<'EditProfile'>) => (
+  <WithDogFile key={params.dogId} dogId={params.dogId}>
+    {({ dog }) => <ProfileForm dog={dog} entryId={params.entryId} />}
+  </WithDogFile>
+);
