@@ -1,29 +1,68 @@
 import type { ServerOptions } from 'node:https';
-import type { ApiAnswer } from '@dogear/domain';
+import { fastifyHelmet } from '@fastify/helmet';
+import { fastifyRateLimit } from '@fastify/rate-limit';
 import { fastify, type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { ensureEpoch } from './db/installation.ts';
-import type { Database } from './db/tables.ts';
-import type { ObjectStore } from './storage/object-store.ts';
+import { createAdmission } from './routes/admission.ts';
+import { endpointRoutes } from './routes/endpoint-routes.ts';
+import { answerBrokenRequest, answerError, nothingHere } from './routes/errors.ts';
+import { BODY_BYTES } from './routes/json-body.ts';
+import { logAnswer, loggerOptions, type LogSettings } from './routes/logging.ts';
+import { publishOpenApi } from './routes/openapi.ts';
+import { pictureRoutes } from './routes/picture-routes.ts';
+import { securityHeaders } from './routes/security-headers.ts';
+import { webRoutes } from './routes/web-routes.ts';
+import type { Resources } from './services/caller.ts';
+import { startMediaSweeper } from './services/media-sweeper.ts';
 
-export interface AppOptions {
-  /** Already migrated. Closing the app leaves it open. */
-  db: Database;
-  media: ObjectStore;
+const REQUESTS_PER_MINUTE = 6_000;
+/** Long enough to send the largest upload over a weak signal. */
+const REQUEST_ARRIVES_WITHIN_MS = 10 * 60_000;
+
+/** `db` is already migrated, and closing the app leaves it open. */
+export interface AppOptions extends Omit<Resources, 'sweepMedia'> {
   /** The folder of the web build. With none, only the API is served. */
   webRoot?: string;
   https?: ServerOptions;
   trustProxy?: FastifyServerOptions['trustProxy'];
   /** For each sign-in. */
   requestsPerMinute?: number;
-  logger?: boolean | { level?: string; stream?: { write(line: string): void } };
-  backupStatus: () => Promise<ApiAnswer<'backupStatus'>>;
-  version: string;
+  logger?: LogSettings;
 }
 
+/** The whole server, not yet listening. */
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
-  const { db, https = null, trustProxy, logger, version } = options;
-  const app: FastifyInstance = fastify({ https, trustProxy, logger });
+  const { db, media, webRoot, backupStatus, version } = options;
   await ensureEpoch(db);
-  app.get('/health', () => ({ status: 'ok', version }));
+
+  const app: FastifyInstance = fastify({
+    https: options.https ?? null,
+    trustProxy: options.trustProxy,
+    logger: loggerOptions(options.logger),
+    disableRequestLogging: true,
+    bodyLimit: BODY_BYTES,
+    requestTimeout: REQUEST_ARRIVES_WITHIN_MS,
+    return503OnClosing: false,
+    frameworkErrors: answerError,
+    clientErrorHandler: answerBrokenRequest,
+  });
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler((request, reply) => answerError(nothingHere(), request, reply));
+  app.addHook('onResponse', logAnswer);
+  app.removeAllContentTypeParsers();
+  await app.register(fastifyHelmet, securityHeaders);
+  await app.register(fastifyRateLimit, { global: false });
+  await publishOpenApi(app, version);
+
+  const { sweepMedia, stop } = startMediaSweeper({ db, media }, (err) =>
+    app.log.warn({ err }, 'unused pictures could not be removed yet'),
+  );
+  app.addHook('onClose', stop);
+
+  const resources = { db, media, sweepMedia, backupStatus, version };
+  const admit = createAdmission(app, resources, options.requestsPerMinute ?? REQUESTS_PER_MINUTE);
+  app.register(endpointRoutes, { admit });
+  app.register(pictureRoutes, { admit });
+  if (webRoot) app.register(webRoutes, { webRoot });
   return app;
 }

@@ -18,3 +18,6 @@ export async function replaceEpoch(db: Database): Promise<void> {
     )
     .execute();
 }
+
+export const readEpoch = (db: Database) =>
+  db.selectFrom('installation').select('epoch').executeTakeFirstOrThrow();

@@ -1,0 +1,60 @@
+import { compareText, foldText, type Member, type Role } from '@dogear/domain';
+import type { NotNull } from 'kysely';
+import { ownRows, type Scope } from './scope.ts';
+import type { Database, Tables } from './tables.ts';
+
+export type AccountRow = Tables['accounts'];
+
+export const noResetCode = { resetCodeHash: null, resetExpiresAt: null };
+
+export const findAccount = (db: Database, by: 'id' | 'email', value: string) =>
+  db.selectFrom('accounts').selectAll().where(by, '=', value).executeTakeFirst();
+
+/** False if the email is taken. */
+export async function insertAccount(
+  db: Database,
+  account: Pick<AccountRow, 'id' | 'email' | 'displayName' | 'passwordHash'>,
+): Promise<boolean> {
+  const { numInsertedOrUpdatedRows } = await db
+    .insertInto('accounts')
+    .values(account)
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirst();
+  return Boolean(numInsertedOrUpdatedRows);
+}
+
+/** False if the account is gone, or no longer holds the `expected` values. */
+export async function updateAccount(
+  db: Database,
+  expected: Pick<AccountRow, 'id'> & Partial<AccountRow>,
+  changes: Partial<AccountRow>,
+): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable('accounts')
+    .set(changes)
+    .where(({ and }) => and(expected))
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
+
+/** False if the account is in a rescue. Its sign-ins and receipts go with it. */
+export async function deleteLoneAccount(db: Database, id: string): Promise<boolean> {
+  const { numDeletedRows } = await db
+    .deleteFrom('accounts')
+    .where(({ and }) => and({ id, rescueId: null }))
+    .executeTakeFirst();
+  return numDeletedRows > 0;
+}
+
+const members = (scope: Scope) =>
+  ownRows(scope, 'accounts')
+    .select(['id as uid', 'rescueId', 'role', 'displayName'])
+    .$narrowType<{ rescueId: NotNull; role: Role }>();
+
+export const findMember = (scope: Scope, uid: string): Promise<Member | undefined> =>
+  members(scope).where('id', '=', uid).executeTakeFirst();
+
+export async function membersOf(scope: Scope): Promise<Member[]> {
+  const found = await members(scope).orderBy('id').execute();
+  return found.sort((a, b) => compareText(foldText(a.displayName), foldText(b.displayName)));
+}

@@ -1,0 +1,61 @@
+import {
+  isInCare,
+  runWithoutDeletedDog,
+  runWithRenamedDog,
+  summarize,
+  type DogFile,
+  type DogSlot,
+  type DogSummary,
+} from '@dogear/domain';
+import { difference, uniq } from 'es-toolkit/array';
+import { claimParts, saveDogFile, saveDogTombstone } from '../db/dog-files.ts';
+import { runsCarrying } from '../db/runs.ts';
+import { objectKeysOf } from '../media/renditions.ts';
+import { reviseRuns } from './runs.ts';
+import { noteChange, type Write } from './write.ts';
+
+export const fileIn = (slot: DogSlot) => (typeof slot === 'object' ? slot : undefined);
+
+function partIdsOf(file: DogFile | undefined): string[] {
+  if (!file) return [];
+  const parts = [...file.records, ...file.documents, ...file.adopters];
+  return uniq([...parts.map(({ id }) => id), ...Object.keys(file.mergedIds)]);
+}
+
+const mediaOf = (file: DogFile | undefined) =>
+  file?.documents.flatMap(({ mediaKey }) => objectKeysOf(mediaKey)) ?? [];
+
+/** A new phone gets fosters and runs (0), then what the Dashboard shows, then past dogs. */
+const priorityOf = (dog: DogSummary) =>
+  dog.draft || isInCare(dog) || dog.heartwormDues.length > 0 || dog.nothingScheduled ? 1 : 2;
+
+/** Runs hold a copy of each dog's name. */
+async function updateRunsOf(write: Write, dogId: string, name: string | undefined) {
+  await reviseRuns(write, await runsCarrying(write.db, dogId), (run) =>
+    name === undefined
+      ? runWithoutDeletedDog(run, dogId, write.rescueId)
+      : runWithRenamedDog(run, dogId, name),
+  );
+}
+
+/** Stores what a rule made of a dog's slot, and keeps all that hangs on the dog in step. */
+export async function storeDog(write: Write, id: string, before: DogSlot, after: DogSlot) {
+  if (after === before || after === undefined) return;
+  const [previous, file] = [fileIn(before), fileIn(after)];
+  if (previous && previous.dog.name !== file?.dog.name) {
+    await updateRunsOf(write, id, file?.dog.name);
+  }
+
+  if (typeof after === 'object') {
+    const summary = summarize(after);
+    const json = await saveDogFile(write, after, summary);
+    await claimParts(write, id, difference(partIdsOf(after), partIdsOf(previous)));
+    await noteChange(write, { kind: 'dog', id, json, priority: priorityOf(summary) });
+  } else {
+    await saveDogTombstone(write, id, after);
+    await noteChange(write, { kind: 'dog', id, json: null });
+  }
+
+  const unused = difference(mediaOf(previous), mediaOf(file));
+  if (unused.length > 0) await write.releaseMedia(unused);
+}

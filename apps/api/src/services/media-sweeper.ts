@@ -1,0 +1,46 @@
+import { setTimeout } from 'node:timers/promises';
+import pLimit from 'p-limit';
+import { deleteMediaObjects, mediaDueForRemoval } from '../db/media-objects.ts';
+import type { Resources } from './caller.ts';
+import { thisInstant } from './clock.ts';
+
+const SWEEP_EVERY_MS = 60_000;
+const REQUEST_WAITS_MS = 2_000;
+const AT_ONCE = 20;
+
+/** Removes unused objects from the store. Each stays listed until it is gone, whatever fails. */
+export function startMediaSweeper(
+  { db, media }: Pick<Resources, 'db' | 'media'>,
+  onFailure: (error: unknown) => void,
+) {
+  const inTurn = pLimit(1);
+  let stopped = false;
+  let latest = Promise.resolve();
+
+  async function removeDue(): Promise<void> {
+    while (!stopped) {
+      const keys = await mediaDueForRemoval(db, thisInstant(), AT_ONCE);
+      if (keys.length === 0) return;
+      await Promise.all(keys.map((key) => media.remove(key)));
+      await deleteMediaObjects(db, keys);
+    }
+  }
+
+  function sweep(): Promise<void> {
+    if (inTurn.pendingCount === 0) latest = inTurn(removeDue).catch(onFailure);
+    return latest;
+  }
+
+  const timer = setInterval(sweep, SWEEP_EVERY_MS).unref();
+  void sweep();
+  return {
+    /** A slow store does not hold up the request that deleted a picture. */
+    sweepMedia: () =>
+      Promise.race([sweep(), setTimeout(REQUEST_WAITS_MS, undefined, { ref: false })]),
+    async stop() {
+      stopped = true;
+      clearInterval(timer);
+      await latest;
+    },
+  };
+}
