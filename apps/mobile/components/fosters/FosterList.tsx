@@ -1,5 +1,6 @@
 import type { FosterHome } from '@dogear/domain';
 import { useCallback, useState } from 'react';
+import { Absent } from '@/components/ui/Absent';
 import { AppText } from '@/components/ui/AppText';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { ListPage } from '@/components/ui/ListPage';
@@ -10,7 +11,6 @@ import { useGo, useStack } from '@/hooks/use-go';
 import { useRescue } from '@/hooks/use-rescue';
 import { t } from '@/lib/i18n';
 import { FosterCard } from './FosterCard';
-import { OncePulled } from './OncePulled';
 
 export function FosterList({ openFosterId }: { openFosterId: string | undefined }) {
   const stack = useStack();
@@ -29,14 +29,12 @@ export function FosterList({ openFosterId }: { openFosterId: string | undefined 
   const empty = hasFosters ? (
     <Signpost icon="magnify" title={t('fosters.noMatch')} body={t('fosters.noMatchBody')} />
   ) : (
-    <OncePulled>
-      <Signpost
-        icon="home-heart"
-        title={t('fosters.none')}
-        body={t('fosters.noneBody')}
-        action={{ look: 'filled', label: t('fosters.addFirst'), onPress: add }}
-      />
-    </OncePulled>
+    <Absent
+      icon="home-heart"
+      title={t('fosters.none')}
+      body={t('fosters.noneBody')}
+      action={{ look: 'filled', label: t('fosters.addFirst'), onPress: add }}
+    />
   );
   return (
     <ListPage
