@@ -33,6 +33,12 @@ export function recordDetail(record: MedicalRecord): string {
 export const recordDay = ({ date, dateUnknown }: Pick<MedicalRecord, 'date' | 'dateUnknown'>) =>
   dateUnknown ? t('medical.dateUnknown') : spellDay(date);
 
+/** What a record's reminder is for. */
+export const careName = (record: Titled) =>
+  record.type === 'surgery'
+    ? t('medical.recheck', { surgery: recordTitle(record) })
+    : recordTitle(record);
+
 export const taskName = (task: HeartwormTask) => t(`medical.task.${task}`);
 
 /** `2 days overdue`, `due tomorrow` or, past two weeks ahead, `due Mar 3, 2027`. */

@@ -3,6 +3,7 @@ export * from './counts.ts';
 export * from './dog-file.ts';
 export * from './dog-inputs.ts';
 export * from './dog.ts';
+export * from './litter.ts';
 export * from './microchip.ts';
 export * from './profile-rules.ts';
 export * from './search.ts';

@@ -13,13 +13,7 @@ export type GlanceTopic = 'heartworm' | VaccineFamily | 'preventative' | 'spayNe
 
 /** The last three are heartworm's alone. */
 export type GlanceState =
-  | 'current'
-  | 'due'
-  | 'overdue'
-  | 'unknown'
-  | 'waiting'
-  | 'positive'
-  | 'inTreatment';
+  'current' | 'due' | 'overdue' | 'unknown' | 'waiting' | 'positive' | 'inTreatment';
 
 export interface Glance {
   topic: GlanceTopic;

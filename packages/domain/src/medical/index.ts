@@ -14,3 +14,4 @@ export * from './record.ts';
 export * from './suggested-due.ts';
 export * from './timeline.ts';
 export * from './treatment-plans.ts';
+export * from './unscheduled.ts';

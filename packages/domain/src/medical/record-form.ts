@@ -1,5 +1,6 @@
 import { addSpan, daysBetween, type Day } from '../common/day.ts';
 import { readTypedDay } from '../common/typed-day.ts';
+import { isClearingTest } from './heartworm.ts';
 import { answerableSteps, isMonthlyCourse, type RecordStart } from './next-record.ts';
 import { vaccineFamily } from './products.ts';
 import { testResults, type MedicalRecord } from './record.ts';
@@ -50,7 +51,8 @@ export function suggestedDueOf(form: RecordForm, setting: FormSetting): Day | nu
 
 /** Slow kill's test is linked only once it is negative, so a later result finds the step again. */
 function stepLeftOpenBy({ records, saved }: FormSetting) {
-  if (saved?.plan !== 'slowKill' || saved.step !== 'retest') return undefined;
+  if (saved?.plan !== 'slowKill' || saved.step !== 'retest' || isClearingTest(saved))
+    return undefined;
   return answerableSteps(records).find(isMonthlyCourse)?.id;
 }
 
@@ -75,7 +77,7 @@ export function recordFormOf(
     clinic: start.clinic ?? '',
     notes: start.notes ?? '',
     documentId: start.documentId ?? null,
-    followsRecordId: followsRecordId ?? ((waiting && stepLeftOpenBy(setting)) || null),
+    followsRecordId: followsRecordId ?? stepLeftOpenBy(setting) ?? null,
     plan: start.plan ?? null,
     step: start.step ?? null,
     alsoDogIds: [],

@@ -1,0 +1,31 @@
+import { careReminders, heartwormAlerts, unscheduledDogs } from '@dogear/domain';
+import { useMemo } from 'react';
+import { useRescue } from './use-rescue';
+import { useToday } from './use-today';
+import { useUntilComplete } from './use-until-complete';
+
+const useDogs = () => useRescue((state) => state.dogs);
+
+const keyedByRecord = <Item extends { recordId: string }>(items: Item[]) =>
+  items.map((item) => ({ ...item, id: item.recordId }));
+
+export function useHeartwormAlerts() {
+  const dogs = useDogs();
+  const today = useToday();
+  const fromServer = useUntilComplete('alerts', { query: { today } });
+  return useMemo(
+    () => keyedByRecord(fromServer ?? heartwormAlerts(dogs, today)),
+    [dogs, fromServer, today],
+  );
+}
+
+export function useUnscheduledDogs() {
+  const dogs = useDogs();
+  return useMemo(() => unscheduledDogs(dogs), [dogs]);
+}
+
+export function useCareReminders() {
+  const dogs = useDogs();
+  const today = useToday();
+  return useMemo(() => keyedByRecord(careReminders(dogs, today)), [dogs, today]);
+}
