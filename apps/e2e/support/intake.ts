@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { button, chip, field, heading, section } from './app.ts';
+import type { Person } from './people.ts';
 
 export const tick = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
 
@@ -19,11 +20,6 @@ export async function startIntake(page: Page, name?: string) {
   if (name) await field(page, 'Name').fill(name);
 }
 
-/** Types into the fields with these labels. */
-export async function fillIn(page: Page, typed: Record<string, string>) {
-  for (const [label, value] of Object.entries(typed)) await field(page, label).fill(value);
-}
-
 /** From any step. Ends on the dog's page, and returns its id. */
 export async function finishIntake(page: Page): Promise<string> {
   await jumpToStep(page, 5);
@@ -32,4 +28,22 @@ export async function finishIntake(page: Page): Promise<string> {
   await button(page, 'Finish').click();
   await expect(section(page, 'Intake finished')).toBeVisible();
   return dogId;
+}
+
+/** A dog's file, once its finished intake has reached the server. */
+export async function savedFile({ api }: Person, dogId: string) {
+  await expect(async () => expect((await api.call('getDog', { dogId })).draft).toBe(false)).toPass({
+    timeout: 25_000,
+  });
+  return api.call('getFile', { dogId });
+}
+
+/** A test can close the app sooner after a keystroke than any hand, and so before the write has ended. */
+export async function untilStored(page: Page, typed: string) {
+  async function storedValues() {
+    const { origins } = await page.context().storageState({ indexedDB: true });
+    const stores = origins.flatMap(({ indexedDB }) => indexedDB).flatMap(({ stores }) => stores);
+    return stores.flatMap(({ records }) => records.map(({ value }) => value)).join();
+  }
+  await expect.poll(storedValues).toContain(typed);
 }

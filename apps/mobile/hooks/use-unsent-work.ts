@@ -1,3 +1,4 @@
+import { saysNothing } from '@dogear/domain';
 import { t } from '@/lib/i18n';
 import { useRescue } from './use-rescue';
 
@@ -7,7 +8,11 @@ export const useUnsentWork = () =>
     const counts = [
       ['changes', queue.length],
       ['photos', uploads.length],
-      ['drafts', drafts.filter(({ unshared }) => unshared.length > 0).length],
+      [
+        'drafts',
+        drafts.filter(({ answers, unshared }) => unshared.length > 0 && !saysNothing(answers))
+          .length,
+      ],
     ] as const;
     return counts
       .filter(([, count]) => count > 0)

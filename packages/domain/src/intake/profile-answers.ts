@@ -7,9 +7,18 @@ import { plainText } from '../common/text.ts';
 import { readTypedDay, typedDay } from '../common/typed-day.ts';
 import { ageOn, ageTextSchema, estimateBirthDate, type Aged } from '../dogs/age.ts';
 import { missingDogName, profileFields, type ProfilePatch } from '../dogs/dog-inputs.ts';
-import { forEveryTrait, type Dog } from '../dogs/dog.ts';
+import { forEveryTrait, traits, type Dog } from '../dogs/dog.ts';
 import { answerReader } from './answers.ts';
 import type { RawAnswers } from './progress.ts';
+
+/** The profile's answers, in the order that the wizard and Edit ask for them. */
+export const profileQuestions = {
+  identity: ['name', 'breed', 'sex', 'ageText', 'weightLb', 'color', 'microchip'],
+  source: ['intakeDate', 'sourceType', 'shelterId', 'sourceNotes'],
+  medical: [],
+  behavior: [...traits, 'behaviorNotes'],
+  photos: ['firstPhotoId'],
+} as const;
 
 /** The fields that are each read from the answer of the same name, on any day. */
 const plainFields = {
@@ -29,7 +38,7 @@ const plainFields = {
   firstPhotoId: profileFields.firstPhotoId.catch(null),
 };
 
-const MEANT_AS_DATE = /\b(19|20)\d\d\b|\d[./-]\d+[./-]\d|^\s*\d+\/\d+\s*$/;
+const MEANT_AS_DATE = /\b(19|20)\d\d\b|^\s*\d+(\/\d+|([./-]\d+){2})\s*$/;
 
 /** One answer takes an age or a birth date, whichever the user has. */
 function ageSchema({ ageText = '', bornAbout }: RawAnswers, today: Day): z.ZodType<Aged> {
@@ -50,10 +59,14 @@ export function readProfile(answers: RawAnswers, today: Day) {
   const { read, errors } = answerReader(answers);
   const profile: ProfilePatch = {};
   if (!answers.name?.trim()) errors.name = missingDogName;
-  if ('ageText' in answers) Object.assign(profile, read('ageText', ageSchema(answers, today)));
-  for (const [field, schema] of Object.entries({ ...plainFields, intakeDate: typedDay(today) })) {
-    const value = field in answers ? read<unknown>(field, schema) : undefined;
-    if (value !== undefined) Object.assign(profile, { [field]: value });
+  const schemas = {
+    ...plainFields,
+    ageText: ageSchema(answers, today),
+    intakeDate: typedDay(today),
+  };
+  for (const key of Object.values(profileQuestions).flat()) {
+    const value = key in answers ? read<unknown>(key, schemas[key]) : undefined;
+    if (value !== undefined) Object.assign(profile, key === 'ageText' ? value : { [key]: value });
   }
   return { profile, errors };
 }
@@ -94,8 +107,7 @@ export function answersToEdit(dog: Dog, today: Day): RawAnswers {
 
 /** What an edit really changed. The same value in another spelling is no change. */
 export function changedFields(before: RawAnswers, after: RawAnswers, today: Day): ProfilePatch {
-  const blanks = Object.fromEntries(Object.keys(after).map((key) => [key, '']));
-  const was = readProfile({ ...blanks, ...before }, today).profile;
+  const was = readProfile(before, today).profile;
   const now = readProfile(after, today).profile;
   const fields = Object.keys(now) as (keyof ProfilePatch)[];
   return fieldsFrom(

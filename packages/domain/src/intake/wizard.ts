@@ -1,28 +1,26 @@
 import type { Day } from '../common/day.ts';
 import { isBlank, isUnwritten } from '../common/last-write.ts';
+import type { FieldErrors } from '../common/refusal.ts';
 import type { DogFile } from '../dogs/dog-file.ts';
 import type { ProfilePatch } from '../dogs/dog-inputs.ts';
-import { traits } from '../dogs/dog.ts';
 import type { RecordEntry } from '../medical/record-inputs.ts';
 import { keptRecordId } from '../medical/record-rules.ts';
+import { chosenFrom } from './answers.ts';
 import { answersOfHistory, readHistory } from './history-answers.ts';
-import { answersOfProfile, readProfile } from './profile-answers.ts';
+import { answersOfProfile, profileQuestions, readProfile } from './profile-answers.ts';
 import type { RawAnswers } from './progress.ts';
 
 export const intakeSteps = ['identity', 'source', 'medical', 'behavior', 'photos'] as const;
 export type IntakeStep = (typeof intakeSteps)[number];
 
-const profileAnswersOf: Partial<Record<IntakeStep, string[]>> = {
-  identity: ['name', 'breed', 'sex', 'ageText', 'weightLb', 'color', 'microchip'],
-  source: ['intakeDate', 'sourceType', 'shelterId', 'sourceNotes'],
-  behavior: [...traits, 'behaviorNotes'],
-};
-
 /** The number of the step that asks for an answer. */
 export function stepAsking(key: string): number {
-  const step = intakeSteps.find((name) => profileAnswersOf[name]?.includes(key)) ?? 'medical';
+  const step = intakeSteps.find((name) => chosenFrom(profileQuestions[name], key)) ?? 'medical';
   return intakeSteps.indexOf(step) + 1;
 }
+
+const inStepOrder = (errors: FieldErrors): FieldErrors =>
+  Object.fromEntries(Object.entries(errors).sort(([a], [b]) => stepAsking(a) - stepAsking(b)));
 
 /** The dog and the records that a draft's answers describe, and what is wrong with any of them. */
 export function readIntake(dogId: string, answers: RawAnswers, today: Day) {
@@ -33,7 +31,7 @@ export function readIntake(dogId: string, answers: RawAnswers, today: Day) {
     profile,
     history: medical.history,
     records: Object.values(medical.history),
-    errors: { ...errors, ...medical.errors },
+    errors: inStepOrder({ ...errors, ...medical.errors }),
   };
 }
 export type IntakeReading = ReturnType<typeof readIntake>;
