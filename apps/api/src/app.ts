@@ -1,7 +1,7 @@
 import type { ServerOptions } from 'node:https';
 import { fastifyHelmet } from '@fastify/helmet';
 import { fastifyRateLimit } from '@fastify/rate-limit';
-import { fastify, type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { fastify, LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { ensureEpoch } from './db/installation.ts';
 import { createAdmission } from './routes/admission.ts';
 import { endpointRoutes } from './routes/endpoint-routes.ts';
@@ -39,7 +39,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     https: options.https ?? null,
     trustProxy: options.trustProxy,
     logger: loggerOptions(options.logger),
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_BYTES,
     requestTimeout: REQUEST_ARRIVES_WITHIN_MS,
     return503OnClosing: false,

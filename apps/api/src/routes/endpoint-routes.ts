@@ -7,15 +7,16 @@ import {
 } from '@dogear/domain';
 import { fastifyCompress } from '@fastify/compress';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import type { Visitor } from '../services/caller.ts';
+import type { MemberCaller, Visitor } from '../services/caller.ts';
 import { Encoded } from '../services/encoded.ts';
+import { refuseOtherOwners } from '../services/stated-owners.ts';
 import { accountHandlers } from './account-handlers.ts';
 import { callerOf, pathIdsOf, type Admit } from './admission.ts';
 import { createAttemptGuards } from './attempts.ts';
 import { dogHandlers } from './dog-handlers.ts';
 import { fosterHandlers } from './foster-handlers.ts';
 import type { Handlers } from './handler.ts';
-import { parseJsonBody, refuseOtherOwners } from './json-body.ts';
+import { parseJsonBody } from './json-body.ts';
 import { networkHandlers } from './network-handlers.ts';
 import { describeRoute, statusOf } from './openapi.ts';
 
@@ -26,12 +27,9 @@ const handlers: Handlers = {
   ...networkHandlers,
 };
 
-function readRequest({ body, query }: Endpoint, request: FastifyRequest) {
-  const { rescueId } = callerOf<Visitor & { rescueId?: string }>(request);
-  if (rescueId) {
-    refuseOtherOwners(request.body, rescueId);
-    refuseOtherOwners(request.query, rescueId);
-  }
+async function readRequest({ body, query }: Endpoint, request: FastifyRequest) {
+  const caller = callerOf<Visitor | MemberCaller>(request);
+  if ('member' in caller) await refuseOtherOwners(caller, request.body, request.query);
   return {
     ...pathIdsOf(request),
     ...(body && { body: parseOrRefuse(body, request.body ?? {}) }),
@@ -70,7 +68,7 @@ export async function endpointRoutes(app: FastifyInstance, { admit }: { admit: A
       schema: describeRoute(name, endpoint),
       onRequest: admit(endpoint.access, { answers: endpoint.answer !== undefined }),
       async handler(request, reply) {
-        const parsed = readRequest(endpoint, request);
+        const parsed = await readRequest(endpoint, request);
         const attempt = () => handle(parsed, callerOf(request));
         return sendAnswer(endpoint, reply, await (guard ? guard(request, attempt) : attempt()));
       },

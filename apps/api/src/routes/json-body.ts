@@ -4,7 +4,6 @@ import type { FastifyRequest } from 'fastify';
 
 export const BODY_BYTES = 1024 * 1024;
 const BODY_VALUES = 5_000;
-const OWNER_FIELDS = ['rescueId', 'ownerRescueId', 'fromRescueId'];
 
 /** Each bad value costs an error object, so their number is capped before any schema sees them. */
 function refuseSprawl(body: unknown): void {
@@ -25,19 +24,4 @@ export async function parseJsonBody(_: FastifyRequest, text: string): Promise<un
   if (fault) throw new Refusal('invalid', 'The body is not valid JSON.');
   refuseSprawl(body);
   return body;
-}
-
-/** The schemas drop these fields. Naming another rescue in one is refused, not ignored. */
-export function refuseOtherOwners(given: unknown, rescueId: string): void {
-  if (typeof given !== 'object' || !given) return;
-  const fields = given as Record<string, unknown>;
-  for (const field of OWNER_FIELDS) {
-    const owner = fields[field];
-    if (owner && typeof owner === 'string' && owner.toLowerCase() !== rescueId) {
-      throw new Refusal('forbidden', "You can work only with your own rescue's records.");
-    }
-  }
-  if (Array.isArray(fields.records)) {
-    for (const record of fields.records) refuseOtherOwners(record, rescueId);
-  }
 }

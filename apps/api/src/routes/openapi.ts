@@ -30,7 +30,9 @@ export function describeRoute(
   const { summary, access = 'member', query, body, answer } = endpoint;
   const { method, path } = splitRoute(endpoint);
   const ids = [...path.matchAll(/:(\w+)/g)].map(([, name]) => [name, idSchema]);
-  const content = answer ? { [answerType]: { schema: answer } } : {};
+  const success = answer
+    ? { description: 'Done.', content: { [answerType]: { schema: answer } } }
+    : z.null().describe('Done.');
   return {
     operationId,
     summary,
@@ -40,7 +42,7 @@ export function describeRoute(
     ...(method !== 'GET' && { headers: writeHeaders }),
     ...(query && { querystring: query }),
     ...(body && { body }),
-    response: { [statusOf(endpoint)]: { description: 'Done.', content }, default: refusal },
+    response: { [statusOf(endpoint)]: success, default: refusal },
   };
 }
 

@@ -35,7 +35,7 @@ function uploadRoute(app: FastifyInstance, admit: Admit): void {
     }
     underWay.add(caller);
     try {
-      const upload = await readUploadForm(request, caller.rescueId);
+      const upload = await readUploadForm(request, caller);
       return reply.code(201).send(await addPicture(caller, { ...upload, dogId }));
     } finally {
       underWay.delete(caller);

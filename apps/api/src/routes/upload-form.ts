@@ -3,7 +3,8 @@ import { mapValues } from 'es-toolkit/object';
 import type { FastifyRequest } from 'fastify';
 import { isOutage } from '../db/outage.ts';
 import { refusePicture } from '../media/prepare-picture.ts';
-import { refuseOtherOwners } from './json-body.ts';
+import type { MemberCaller } from '../services/caller.ts';
+import { refuseOtherOwners } from '../services/stated-owners.ts';
 
 /** Room for the form's text parts and boundaries. */
 const FORM_OVERHEAD_BYTES = 64 * 1024;
@@ -25,13 +26,13 @@ function refuseForm(error: Error & { code?: string; part?: { filename?: string }
 }
 
 /** Spools the file to disk, so that uploads waiting for their turn hold no memory. */
-export async function readUploadForm(request: FastifyRequest, rescueId: string) {
+export async function readUploadForm(request: FastifyRequest, caller: MemberCaller) {
   if (Number(request.headers['content-length']) > limits.uploadBytes + FORM_OVERHEAD_BYTES) {
     throw tooHeavy();
   }
   const { files, values } = await request.saveRequestFiles().catch(refuseForm);
   const fields = mapValues(values as Record<string, { value?: unknown }>, ({ value }) => value);
-  refuseOtherOwners(fields, rescueId);
+  await refuseOtherOwners(caller, fields);
 
   const part = files.find(({ fieldname }) => fieldname === 'file');
   if (!part) throw invalidFields({ file: 'Attach the picture as the part named file.' });

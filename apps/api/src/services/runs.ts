@@ -12,7 +12,7 @@ import { union } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { partnerIdsOf } from '../db/connections.ts';
 import { loadRunSlot, runsOf, saveRun } from '../db/runs.ts';
-import { ownRowsById, type Scope } from '../db/scope.ts';
+import { notYours, ownRowsById, type Scope } from '../db/scope.ts';
 import type { MemberCaller } from './caller.ts';
 import { unlessRepeat } from './idempotency.ts';
 import { involve, noteChange, writeToRescue, type Write } from './write.ts';
@@ -71,6 +71,7 @@ export const changeRun = (caller: MemberCaller, command: RunCommand) =>
     const outcome = await unlessRepeat(write, async () => {
       const slot = await loadRunSlot(write.db, command.runId);
       const { run, lostFields } = applyRunCommand(slot, command, await contextFor(write, command));
+      if (command.type === 'createRun' && run.ownerRescueId !== write.rescueId) throw notYours();
       if (run !== slot) await replaceRun(write, typeof slot === 'object' ? slot : run, run);
       return { lostFields };
     });
