@@ -29,7 +29,7 @@ const apiUrl = `http://${address}:${settings.port}`;
 console.log(`Phones will call ${apiUrl}, unencrypted. Its data is deleted when you stop.`);
 
 const expoProgram = createRequire(import.meta.url).resolve('expo/bin/cli');
-const expo = spawn(process.execPath, [expoProgram, 'start', ...process.argv.slice(2)], {
+const expo = spawn(process.execPath, [expoProgram, 'start'], {
   cwd: join(import.meta.dirname, '../apps/mobile'),
   env: {
     EXPO_OFFLINE: '1',
