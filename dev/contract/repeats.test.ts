@@ -52,6 +52,28 @@ onEachBackend((backend) => {
     expect(await ana.write('markAdopted', dog, {}, key)).toMatchObject({ status: 'Adopted' });
   });
 
+  it('takes a key that is used again for another dog as a new write', async () => {
+    const [second, key] = [await ana.addDog(), randomUUID()];
+    await ana.write('updateDog', dog, { color: 'Red' }, key);
+    expect(await ana.write('updateDog', second, { color: 'Tan' }, key)).toMatchObject({
+      color: 'Tan',
+    });
+  });
+
+  it("takes keys on a rescue's own settings too", async () => {
+    async function twice(
+      name: 'replaceInviteCode' | 'leaveRescue' | 'createRescue',
+      body?: object,
+    ) {
+      const key = randomUUID();
+      const first = await ana.write(name, {}, body, key);
+      expect(await ana.write(name, {}, body, key)).toEqual(first);
+    }
+    await twice('replaceInviteCode');
+    await twice('leaveRescue', { rescueName: 'Happy Tails' });
+    await twice('createRescue', { name: 'Next', state: 'TX', contactEmail: 'next@example.org' });
+  });
+
   it("keeps one rescue's keys apart from another's", async () => {
     const other = await newRescue(backend);
     await ana.write('createDog', {}, { name: 'Ours' }, 'first');

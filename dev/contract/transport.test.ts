@@ -79,14 +79,18 @@ onEachBackend((backend) => {
       expect(await riders()).toEqual([]);
     });
 
-    it.each(['invitation', 'connection'])('takes it off the run when the %s ends', async (what) => {
-      const { cursor } = await partner.pull();
-      if (what === 'invitation') await ana.write('updateRun', run, { invitedRescueIds: [] });
-      else await partner.write('endConnection', { connectionId });
-      expect(await riders()).toEqual(['Ace']);
-      expect(await partner.read('listRuns')).toEqual([]);
-      expect((await partner.pull(cursor)).gone).toEqual([{ kind: 'run', id: run.runId }]);
-    });
+    it.each(['invitation', 'connection', 'acceptance'])(
+      'takes it off the run when the %s ends',
+      async (what) => {
+        const { cursor } = await partner.pull();
+        if (what === 'invitation') await ana.write('updateRun', run, { invitedRescueIds: [] });
+        else if (what === 'connection') await partner.write('endConnection', { connectionId });
+        else await ana.write('answerConnection', { connectionId }, { status: 'declined' });
+        expect(await riders()).toEqual(['Ace']);
+        expect(await partner.read('listRuns')).toEqual([]);
+        expect((await partner.pull(cursor)).gone).toEqual([{ kind: 'run', id: run.runId }]);
+      },
+    );
 
     it("takes its dogs off when the partner's rescue ends", async () => {
       await partner.write('leaveRescue', {}, { rescueName: 'Partner Pups' });

@@ -1,7 +1,10 @@
 import {
+  commandTypes,
   endpoints,
   parseOrRefuse,
+  splitRoute,
   type ApiAnswer,
+  type DogearApi,
   type Endpoint,
   type EndpointName,
   type ParsedRequest,
@@ -41,17 +44,40 @@ export interface FakeBackend {
 /** As over HTTP, the two sides share no objects and lose every `undefined`. */
 const overTheWire = (value: unknown) => JSON.parse(JSON.stringify(value));
 
-function answer<Name extends EndpointName>(name: Name, request: unknown, caller: Caller) {
+const commands: EndpointName[] = Object.values(commandTypes).flat();
+
+/** A command's repeat reads its answer afresh. Any other write's is given the first answer. */
+function keepsItsAnswer(name: EndpointName): boolean {
   const endpoint: Endpoint = endpoints[name];
-  caller.admit(endpoint.access);
-  const { body, query = {}, ...ids } = overTheWire(request);
-  const parsed: ParsedRequest<Name> = {
-    ...ids,
-    ...(endpoint.body && { body: parseOrRefuse(endpoint.body, body) }),
-    ...(endpoint.query && { query: parseOrRefuse(endpoint.query, query) }),
+  const writes = splitRoute(endpoint).method !== 'GET';
+  return writes && endpoint.access !== 'anyone' && !commands.includes(name);
+}
+
+function apiOf(world: World, token: () => string | null): DogearApi {
+  return {
+    async call(name, request, { idempotencyKey } = {}) {
+      const endpoint: Endpoint = endpoints[name];
+      const { body, query = {}, ...ids } = overTheWire(request);
+      const route = endpoint.route.replace(/:(\w+)/g, (_, id: string) => ids[id]);
+      const caller = new Caller(
+        world,
+        token() ?? '',
+        idempotencyKey && `${route} ${idempotencyKey}`,
+      );
+      function handle() {
+        caller.admit(endpoint.access);
+        const parsed: ParsedRequest<typeof name> = {
+          ...ids,
+          ...(endpoint.body && { body: parseOrRefuse(endpoint.body, body) }),
+          ...(endpoint.query && { query: parseOrRefuse(endpoint.query, query) }),
+        };
+        return handlers[name](parsed, caller);
+      }
+      const result = keepsItsAnswer(name) ? caller.once(handle) : handle();
+      return endpoint.answer?.parse(overTheWire(result)) as ApiAnswer<typeof name>;
+    },
+    upload: async (request) => overTheWire(storeUpload(request, new Caller(world, token() ?? ''))),
   };
-  const result = handlers[name](parsed, caller);
-  return endpoint.answer?.parse(overTheWire(result)) as ApiAnswer<Name>;
 }
 
 /** Dogear's backend in memory. Every device connected to it sees the same data. */
@@ -60,13 +86,5 @@ export function createFakeBackend({
   filesPerPage = 100,
 }: FakeBackendOptions = {}): FakeBackend {
   const world = new World(() => new Date(now()).toISOString(), filesPerPage);
-  return {
-    connect: ({ token }) =>
-      underConditions({
-        call: async (name, request, { idempotencyKey } = {}) =>
-          answer(name, request, new Caller(world, token() ?? '', idempotencyKey)),
-        upload: async (request) =>
-          overTheWire(storeUpload(request, new Caller(world, token() ?? ''))),
-      }),
-  };
+  return { connect: ({ token }) => underConditions(apiOf(world, token)) };
 }

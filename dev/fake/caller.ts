@@ -61,11 +61,18 @@ export class Caller {
     return key ? derivedId(this.account.uid, key) : this.world.newId();
   }
 
-  /** Writes, unless this request's key has been seen. A repeat hears what the first time lost. */
+  /** Writes, unless this request's key has been seen. A repeat gets the first time's result. */
+  once<Result>(write: () => Result): Result {
+    if (!this.idempotencyKey) return write();
+    const { receipts } = this.world;
+    const receipt = `${this.account.uid} ${this.idempotencyKey}`;
+    if (!receipts.has(receipt)) receipts.set(receipt, write());
+    return receipts.get(receipt) as Result;
+  }
+
+  /** As `once`, for a command, whose result is the fields that it lost. */
   writeOnce(write: () => string[] | undefined): { lostFields?: string[] } {
-    const receipt = this.idempotencyKey && `${this.account.uid} ${this.idempotencyKey}`;
-    const lostFields = (receipt ? this.world.receipts.get(receipt) : undefined) ?? write() ?? [];
-    if (receipt) this.world.receipts.set(receipt, lostFields);
+    const lostFields = this.once(write) ?? [];
     return lostFields.length > 0 ? { lostFields } : {};
   }
 }

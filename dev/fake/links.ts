@@ -26,6 +26,7 @@ function leaveEachOthersRuns(world: World, link: Link): void {
 }
 
 export function saveLink(world: World, link: Link): void {
+  if (link.status === 'declined') leaveEachOthersRuns(world, link);
   world.links.set(link.id, link);
   world.noteTeamChange(link.fromRescueId, link.toRescueId);
 }

@@ -50,8 +50,8 @@ export class World {
   readonly fosters = new Map<string, Owned<Slot<Foster>>>();
   readonly runs = new Map<string, Slot<Run>>();
   readonly links = new Map<string, Link>();
-  /** What each write lost, by its author and idempotency key. */
-  readonly receipts = new Map<string, string[]>();
+  /** What came of each write, by its author, route and idempotency key. */
+  readonly receipts = new Map<string, unknown>();
   /** What each sync cursor has covered, and what it still has to bring. */
   readonly cursors = new Map<string, { revision: number; waiting: Subject[] }>();
   revision = 0;
