@@ -1,23 +1,55 @@
 import { daySchema, type RawAnswers } from '@dogear/domain';
+import { useContext, useEffect, useRef } from 'react';
+import { View, type TextInput } from 'react-native';
 import { Chips, type Choice } from '@/components/ui/Chips';
 import { DateField } from '@/components/ui/DateField';
 import { Field } from '@/components/ui/Field';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
-import { useAnswer, useAnswerField, useAnswerSheet } from '@/hooks/use-answer';
+import { useAnswer, useAnswerSheet, useSheet } from '@/hooks/use-answer';
 import { spellDay } from '@/lib/wording/dates';
+import { shownError } from '@/stores/answer-sheet';
+import { RevealContext } from './SheetBody';
 
-export type AnswerTextProps = Omit<TextFieldProps, 'value' | 'onChange' | 'error'> & {
+interface AnswerTextProps extends Omit<TextFieldProps, 'value' | 'onChange' | 'error'> {
   name: string;
-};
-
-export function AnswerText({ name, ...field }: AnswerTextProps) {
-  return <TextField {...useAnswerField(name)} {...field} />;
+  /** It takes a date, typed or picked. */
+  dated?: boolean;
 }
 
-export function AnswerDate({ name, ...field }: AnswerTextProps) {
-  const { value, ...bound } = useAnswerField(name);
-  const day = daySchema.safeParse(value).data;
-  return <DateField {...bound} value={day ? spellDay(day) : value} {...field} />;
+function spelled(answer: string): string {
+  const day = daySchema.safeParse(answer).data;
+  return day ? spellDay(day) : answer;
+}
+
+/** The field for one answer. A keystroke redraws that field alone. */
+export function AnswerText({ name, dated, ...field }: AnswerTextProps) {
+  const sheet = useAnswerSheet();
+  const value = useAnswer(name);
+  const error = useSheet((state) => shownError(state, name));
+  const wanted = useSheet((state) => state.wanted === name);
+  const reveal = useContext(RevealContext);
+  const frame = useRef<View>(null);
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    if (!wanted) return;
+    input.current?.focus();
+    if (error) reveal?.(frame.current);
+    sheet.focus(null);
+  }, [error, reveal, sheet, wanted]);
+
+  const Input = dated ? DateField : TextField;
+  return (
+    <View ref={frame} collapsable={false}>
+      <Input
+        ref={input}
+        value={dated ? spelled(value) : value}
+        error={error}
+        onChange={(text) => sheet.type(name, text)}
+        onBlur={sheet.stopTyping}
+        {...field}
+      />
+    </View>
+  );
 }
 
 interface AnswerChipsProps {

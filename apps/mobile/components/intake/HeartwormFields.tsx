@@ -11,7 +11,7 @@ import { Panel } from '@/components/ui/Panel';
 import { useAnswer, useSheet } from '@/hooks/use-answer';
 import { t } from '@/lib/i18n';
 import { spellDay } from '@/lib/wording/dates';
-import { AnswerChips, AnswerDate } from './AnswerFields';
+import { AnswerChips, AnswerText } from './AnswerFields';
 import { HistoryDate } from './HistoryDate';
 
 const notSure = { value: '', label: t('intake.medical.notSure') };
@@ -25,7 +25,7 @@ const WillAlert = () => <Callout tone="danger" icon="alert" text={t('intake.medi
 
 function TreatmentSoFar() {
   const plan = chosenFrom(scheduledPlans, useAnswer('plan'));
-  const steps = plan ? stepsOfPlan(plan) : [];
+  const steps = stepsOfPlan(plan);
   const next = stepAfter({ plan, step: chosenFrom(steps, useAnswer('treatment')) });
   const nextDue = useSheet(({ history }) => history?.treatment?.nextDue);
   const stepChoices = steps.map((value) => ({ value, label: t(`medical.step.${value}`) }));
@@ -47,7 +47,12 @@ function TreatmentSoFar() {
         />
       )}
       {next ? (
-        <AnswerDate name="treatmentDate" label={t('intake.medical.lastStepDate')} hint={outlook} />
+        <AnswerText
+          dated
+          name="treatmentDate"
+          label={t('intake.medical.lastStepDate')}
+          hint={outlook}
+        />
       ) : (
         <WillAlert />
       )}

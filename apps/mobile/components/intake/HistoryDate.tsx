@@ -8,7 +8,7 @@ import { useToday } from '@/hooks/use-today';
 import { t } from '@/lib/i18n';
 import { spellDay } from '@/lib/wording/dates';
 import { size, space } from '@/theme/tokens';
-import { AnswerDate } from './AnswerFields';
+import { AnswerText } from './AnswerFields';
 
 interface HistoryDateProps {
   slot: HistorySlot;
@@ -27,7 +27,7 @@ export function HistoryDate({ slot, what, expires }: HistoryDateProps) {
   const toggle = () => sheet.pick({ [name]: unknown ? sheet.answers().intakeDate || today : '' });
   return (
     <View style={styles.date}>
-      <AnswerDate name={name} label={t('intake.medical.date', { what })} />
+      <AnswerText dated name={name} label={t('intake.medical.date', { what })} />
       <View style={styles.beneath}>
         <Touchable
           role="checkbox"

@@ -61,6 +61,7 @@ function GivenPanel({ label, doses }: { label: string; doses: Dose[] }) {
             <SuggestedAnswer
               name={`${slot}Name`}
               label={t('intake.medical.product', { what })}
+              hint={t('intake.medical.productHint', { example: products[0] })}
               values={products}
             />
           )}

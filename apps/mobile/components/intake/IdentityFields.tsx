@@ -5,7 +5,7 @@ import { useToday } from '@/hooks/use-today';
 import { t } from '@/lib/i18n';
 import { spellDay } from '@/lib/wording/dates';
 import { spellAge } from '@/lib/wording/dogs';
-import { AnswerChips, AnswerDate, AnswerText } from './AnswerFields';
+import { AnswerChips, AnswerText } from './AnswerFields';
 import { sexChoices } from './choices';
 import { MicrochipAnswer } from './MicrochipAnswer';
 import { LooksAnswer } from './SuggestedAnswer';
@@ -22,7 +22,8 @@ function ageHint(answers: RawAnswers, today: Day): string {
 function AgeAnswer() {
   const answers = { ageText: useAnswer('ageText'), bornAbout: useAnswer('bornAbout') };
   return (
-    <AnswerDate
+    <AnswerText
+      dated
       name="ageText"
       label={t('intake.identity.age')}
       placeholder=""

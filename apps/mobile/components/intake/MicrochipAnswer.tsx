@@ -15,7 +15,9 @@ interface MicrochipAnswerProps {
 
 export function MicrochipAnswer({ name = 'microchip', dogId }: MicrochipAnswerProps) {
   const stack = useStack();
-  const value = microchipSchema.safeParse(useAnswer(name)).data;
+  const typed = useAnswer(name);
+  const value = microchipSchema.safeParse(typed).data;
+  const cleaned = value && value !== typed;
   const holder = useRescue(({ dogs }) =>
     value ? dogs.find((dog) => dog.keys.chip === value && dog.id !== dogId && !dog.draft) : null,
   );
@@ -25,7 +27,7 @@ export function MicrochipAnswer({ name = 'microchip', dogId }: MicrochipAnswerPr
         name={name}
         label={t('dogs.field.microchip')}
         keyboard="figures"
-        hint={value ? t('intake.identity.savedAs', { value }) : t('intake.identity.chipHint')}
+        hint={cleaned ? t('intake.identity.readAs', { value }) : t('intake.identity.chipHint')}
       />
       {holder && (
         <Callout text={t('intake.identity.chipTaken', { name: holder.name })}>

@@ -1,12 +1,12 @@
 import { Panel } from '@/components/ui/Panel';
 import { t } from '@/lib/i18n';
-import { AnswerChips, AnswerDate, AnswerText } from './AnswerFields';
+import { AnswerChips, AnswerText } from './AnswerFields';
 import { sourceChoices } from './choices';
 
 export function SourceFields() {
   return (
     <Panel>
-      <AnswerDate name="intakeDate" label={t('dogs.field.intakeDate')} />
+      <AnswerText dated name="intakeDate" label={t('dogs.field.intakeDate')} />
       <AnswerChips
         name="sourceType"
         label={t('dogs.field.sourceType')}

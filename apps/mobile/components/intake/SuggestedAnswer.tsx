@@ -1,6 +1,6 @@
 import { knownValues, suggesterOf, type SuggestedField } from '@dogear/domain';
-import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useContext, useEffect, useMemo, useRef } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
 import { Rows } from '@/components/ui/RowGroup';
 import { useAnswerSheet, useSheet } from '@/hooks/use-answer';
@@ -9,47 +9,52 @@ import { useRescue } from '@/hooks/use-rescue';
 import { t } from '@/lib/i18n';
 import { corner, space } from '@/theme/tokens';
 import { AnswerText } from './AnswerFields';
+import { RevealContext } from './SheetBody';
 
 interface SuggestedAnswerProps {
   name: string;
   label: string;
+  hint?: string;
   values: readonly string[];
 }
 
-/** They outlast the field's focus, which a tap or a Tab towards them takes away. */
-function Suggestions({ name, label, values }: SuggestedAnswerProps) {
+/** A field that takes any text, and offers known values as it is typed. */
+export function SuggestedAnswer({ values, ...field }: SuggestedAnswerProps) {
+  const { name, label } = field;
   const sheet = useAnswerSheet();
   const backgroundColor = usePalette().fill;
   const suggest = useMemo(() => suggesterOf(values), [values]);
+  // They outlast the field's focus, which a tap or a Tab towards them takes away.
   const typed = useSheet(({ answers, latest }) => (latest === name && answers[name]) || '');
   const suggestions = suggest(typed);
-  if (suggestions.length === 0) return null;
+  const offering = suggestions.length > 0;
+
+  const frame = useRef<View>(null);
+  const reveal = useContext(RevealContext);
+  useEffect(() => {
+    if (offering && Keyboard.isVisible()) reveal?.(frame.current);
+  }, [offering, reveal]);
 
   function pick(value: string) {
     sheet.pick({ [name]: value });
     sheet.focus(name);
   }
   return (
-    <View
-      role="group"
-      aria-label={t('intake.suggestions', { label })}
-      style={[styles.list, { backgroundColor }]}
-    >
-      <Rows>
-        {suggestions.map((value) => (
-          <ListRow key={value} title={value} trailing={null} onPress={() => pick(value)} />
-        ))}
-      </Rows>
-    </View>
-  );
-}
-
-/** A field that takes any text, and offers known values as it is typed. */
-export function SuggestedAnswer(props: SuggestedAnswerProps) {
-  return (
-    <View>
-      <AnswerText name={props.name} label={props.label} keyboard="name" />
-      <Suggestions {...props} />
+    <View ref={frame} collapsable={false}>
+      <AnswerText keyboard="name" {...field} />
+      {offering && (
+        <View
+          role="group"
+          aria-label={t('intake.suggestions', { label })}
+          style={[styles.list, { backgroundColor }]}
+        >
+          <Rows>
+            {suggestions.map((value) => (
+              <ListRow key={value} title={value} trailing={null} onPress={() => pick(value)} />
+            ))}
+          </Rows>
+        </View>
+      )}
     </View>
   );
 }

@@ -5,13 +5,15 @@ import { spellWeight } from '@/lib/wording/dogs';
 import { AnswerText } from './AnswerFields';
 
 export function WeightAnswer({ name = 'weightLb' }: { name?: string }) {
-  const value = spellWeight(weightSchema.safeParse(useAnswer(name)).data ?? null);
+  const typed = useAnswer(name);
+  const pounds = weightSchema.safeParse(typed).data ?? null;
+  const value = String(pounds) !== typed && spellWeight(pounds);
   return (
     <AnswerText
       name={name}
       label={t('dogs.field.weightLb')}
       keyboard="figures"
-      hint={value ? t('intake.identity.savedAs', { value }) : t('intake.identity.weightHint')}
+      hint={value ? t('intake.identity.readAs', { value }) : t('intake.identity.weightHint')}
     />
   );
 }

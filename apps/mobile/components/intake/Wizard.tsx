@@ -6,7 +6,6 @@ import { Callout } from '@/components/ui/Callout';
 import { Page } from '@/components/ui/Page';
 import { Signpost } from '@/components/ui/Signpost';
 import { useAction } from '@/hooks/use-action';
-import { SheetContext } from '@/hooks/use-answer';
 import { useGo, useStack } from '@/hooks/use-go';
 import { useIntake } from '@/hooks/use-intake';
 import { t } from '@/lib/i18n';
@@ -15,6 +14,7 @@ import { DiscardDraftButton } from './DiscardDraftButton';
 import { HistoryFields } from './HistoryFields';
 import { IdentityFields } from './IdentityFields';
 import { LastStep } from './LastStep';
+import { SheetBody } from './SheetBody';
 import { SourceFields } from './SourceFields';
 import { StepBar } from './StepBar';
 import { StepButtons } from './StepButtons';
@@ -55,16 +55,14 @@ export function Wizard({ draftId, sameSourceAs }: { draftId: string; sameSourceA
       ? { label: t('intake.next'), onPress: intake.next }
       : { label: t('intake.finish'), onPress: finish.run, busy: finish.busy };
   return (
-    <SheetContext value={intake.sheet}>
-      <Page
-        title={t('intake.title')}
-        closeLabel={t(standing === 'new' ? 'common.close' : 'intake.close')}
-        scrollRef={scroll}
-        actions={standing !== 'new' && <DiscardDraftButton draftId={draftId} onDiscard={discard} />}
-        footer={
-          <StepButtons forward={forward} onBack={step > 1 && (() => intake.goTo(step - 1))} />
-        }
-      >
+    <Page
+      title={t('intake.title')}
+      closeLabel={t(standing === 'new' ? 'common.close' : 'intake.close')}
+      scrollRef={scroll}
+      actions={standing !== 'new' && <DiscardDraftButton draftId={draftId} onDiscard={discard} />}
+      footer={<StepButtons forward={forward} onBack={step > 1 && (() => intake.goTo(step - 1))} />}
+    >
+      <SheetBody sheet={intake.sheet} scrollRef={scroll}>
         <StepBar step={step} onJump={intake.goTo}>
           <StepHeading step={step} saved={standing !== 'new'} />
         </StepBar>
@@ -76,7 +74,7 @@ export function Wizard({ draftId, sameSourceAs }: { draftId: string; sameSourceA
         {step === 3 && <HistoryFields />}
         {step === 4 && <BehaviorFields />}
         {step === 5 && <LastStep draftId={draftId} onJump={intake.goTo} />}
-      </Page>
-    </SheetContext>
+      </SheetBody>
+    </Page>
   );
 }

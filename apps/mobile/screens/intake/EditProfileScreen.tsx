@@ -1,11 +1,13 @@
 import type { Dog } from '@dogear/domain';
+import { useRef } from 'react';
+import type { ScrollView } from 'react-native';
 import { WithDogFile } from '@/components/dogs/WithDogFile';
 import { BehaviorFields } from '@/components/intake/BehaviorFields';
 import { IdentityFields } from '@/components/intake/IdentityFields';
+import { SheetBody } from '@/components/intake/SheetBody';
 import { SourceFields } from '@/components/intake/SourceFields';
 import { FormPage } from '@/components/ui/FormPage';
 import { Group } from '@/components/ui/Group';
-import { SheetContext } from '@/hooks/use-answer';
 import { useStack } from '@/hooks/use-go';
 import { useProfileEdit } from '@/hooks/use-profile-edit';
 import { toastDone } from '@/lib/feedback/toast';
@@ -14,13 +16,14 @@ import type { ScreenProps } from '@/lib/routes/routes';
 
 function ProfileForm({ dog, entryId }: { dog: Dog; entryId?: string }) {
   const stack = useStack();
+  const scroll = useRef<ScrollView>(null);
   const form = useProfileEdit(dog, entryId, () => {
     toastDone(t('common.saved'));
     stack.goBack();
   });
   return (
-    <SheetContext value={form.sheet}>
-      <FormPage form={form} title={t('dogs.detail.editProfile')}>
+    <FormPage scrollRef={scroll} form={form} title={t('dogs.detail.editProfile')}>
+      <SheetBody sheet={form.sheet} scrollRef={scroll}>
         <Group label={t('intake.step.identity.title')}>
           <IdentityFields dogId={dog.id} />
         </Group>
@@ -30,8 +33,8 @@ function ProfileForm({ dog, entryId }: { dog: Dog; entryId?: string }) {
         <Group label={t('intake.step.behavior.title')}>
           <BehaviorFields />
         </Group>
-      </FormPage>
-    </SheetContext>
+      </SheetBody>
+    </FormPage>
   );
 }
 

@@ -1,15 +1,17 @@
 import { filledRows, LITTERMATES_AT_ONCE, type DogFile } from '@dogear/domain';
 import { range } from 'es-toolkit/math';
+import { useRef } from 'react';
+import type { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { WithDogFile } from '@/components/dogs/WithDogFile';
 import { LitterFacts } from '@/components/intake/LitterFacts';
 import { LittermateRow } from '@/components/intake/LittermateRow';
+import { SheetBody } from '@/components/intake/SheetBody';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Page } from '@/components/ui/Page';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useAction } from '@/hooks/use-action';
-import { SheetContext } from '@/hooks/use-answer';
 import { useStack } from '@/hooks/use-go';
 import { useLittermates } from '@/hooks/use-littermates';
 import { toastDone } from '@/lib/feedback/toast';
@@ -18,6 +20,7 @@ import type { ScreenProps } from '@/lib/routes/routes';
 
 function LitterForm({ file }: { file: DogFile }) {
   const stack = useStack();
+  const scroll = useRef<ScrollView>(null);
   const { sheet, addAll } = useLittermates(file);
   const filled = useStore(
     sheet.store,
@@ -34,19 +37,20 @@ function LitterForm({ file }: { file: DogFile }) {
 
   const label = t('intake.litter.add', { count: filled.length });
   return (
-    <SheetContext value={sheet}>
-      <Page
-        title={t('intake.litter.title')}
-        footer={<ActionButton look="filled" label={label} busy={add.busy} onPress={add.run} />}
-      >
+    <Page
+      scrollRef={scroll}
+      title={t('intake.litter.title')}
+      footer={<ActionButton look="filled" label={label} busy={add.busy} onPress={add.run} />}
+    >
+      <SheetBody sheet={sheet} scrollRef={scroll}>
         <LitterFacts file={file} />
         <RowGroup footnote={t(full ? 'intake.litter.full' : 'intake.litter.grows')}>
           {range(full ? spareRow : spareRow + 1).map((row) => (
             <LittermateRow key={row} row={row} />
           ))}
         </RowGroup>
-      </Page>
-    </SheetContext>
+      </SheetBody>
+    </Page>
   );
 }
 

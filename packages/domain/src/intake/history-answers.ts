@@ -3,10 +3,10 @@ import type { Day } from '../common/day.ts';
 import { derivedId } from '../common/ids.ts';
 import { optionalTypedDay } from '../common/typed-day.ts';
 import { coreVaccines } from '../medical/products.ts';
+import { stepsOfPlan } from '../medical/record-form-changes.ts';
 import { recordFields, type RecordEntry } from '../medical/record-inputs.ts';
-import { treatmentSteps, type TreatmentPlan } from '../medical/record.ts';
 import { suggestNextDue } from '../medical/suggested-due.ts';
-import { planSchedules, stepRecords } from '../medical/treatment-plans.ts';
+import { stepRecords } from '../medical/treatment-plans.ts';
 import { answerReader, chosenFrom } from './answers.ts';
 import type { RawAnswers } from './progress.ts';
 
@@ -24,9 +24,6 @@ export type IntakeHistory = Partial<Record<HistorySlot, RecordEntry>>;
 const ARRIVED_IN_TREATMENT = 'Arrived in heartworm treatment.';
 const ARRIVED_INTACT = 'Not spayed or neutered at intake';
 const STEP_NEEDS_DATE = 'Enter the day that this step was given, or choose “Not sure” above.';
-
-export const stepsOfPlan = (plan: TreatmentPlan) =>
-  treatmentSteps.filter((step) => step in planSchedules[plan]);
 
 function lastStepIn(answers: RawAnswers) {
   const plan = answers.heartworm === 'inTreatment' && chosenFrom(scheduledPlans, answers.plan);
