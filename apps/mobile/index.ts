@@ -1,3 +1,4 @@
+import './lib/device/no-eval';
 import { registerRootComponent } from 'expo';
 import { App } from './App';
 import { keepAppOnDevice } from './lib/device/offline-start';
