@@ -3,7 +3,6 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashGuard } from '@/components/app/CrashGuard';
 import { Themed } from '@/components/app/Themed';
@@ -33,15 +32,13 @@ export function App({ connect = connectToServer }: { connect?: Connect }) {
   }, [ready]);
 
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <QueryClientProvider client={queryClient}>
-          <Themed>
-            <CrashGuard>{ready && <SessionGate />}</CrashGuard>
-            <ToastHost />
-          </Themed>
-        </QueryClientProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <QueryClientProvider client={queryClient}>
+        <Themed>
+          <CrashGuard>{ready && <SessionGate />}</CrashGuard>
+          <ToastHost />
+        </Themed>
+      </QueryClientProvider>
+    </SafeAreaProvider>
   );
 }
