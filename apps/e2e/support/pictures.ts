@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import sharp from 'sharp';
-import { button, chip } from './app.ts';
+import { button, chip, signIn, visit } from './app.ts';
+import type { Person } from './people.ts';
 
 const COLORS = ['red', 'green', 'blue'] as const;
 type Color = (typeof COLORS)[number];
@@ -65,4 +66,31 @@ export async function expectColor(frame: Locator, color: Color) {
         return channels.indexOf(Math.max(...channels));
       });
   await expect.poll(async () => COLORS[await strongestChannel()]).toBe(color);
+}
+
+/** Signs in, and opens the page of a new dog. */
+export async function openNewDog(page: Page, admin: Person, fields = {}) {
+  const { id } = await admin.addDog({ name: 'Biscuit', ...fields });
+  await signIn(page, admin);
+  await visit(page, `dogs/${id}`);
+  await expect(button(page, 'Add photo')).toBeVisible();
+  const storedLabels = async () =>
+    (await admin.api.call('listDocuments', { dogId: id })).map(({ label }) => label);
+  return { id, storedLabels };
+}
+
+/** Asks for the medical summary, and opens what went to the printer as a page of its own. */
+export async function printSummary(page: Page): Promise<Page> {
+  await page.evaluate(() => {
+    function copyWhenPrinted({ target: frame }) {
+      frame.contentWindow?.addEventListener('beforeprint', () => (window.printed = frame.srcdoc));
+    }
+    window.printed = undefined;
+    document.addEventListener('load', copyWhenPrinted, { capture: true });
+  });
+  await button(page, 'Medical summary').last().click();
+  const printed = await page.waitForFunction(() => window.printed);
+  const [paper] = await Promise.all([page.waitForEvent('popup'), page.evaluate(() => void open())]);
+  await paper.setContent(await printed.jsonValue());
+  return paper;
 }
