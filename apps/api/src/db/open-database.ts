@@ -25,6 +25,8 @@ async function openEmbedded(dataDir: string): Promise<SqliteDatabase> {
   sqlite.pragma('foreign_keys = ON');
   // Without this, a deleted adopter's details stay readable in the file's free pages.
   sqlite.pragma('secure_delete = ON');
+  // In kilobytes. The system caches the file too, so a larger one buys little for its memory.
+  sqlite.pragma('cache_size = -4000');
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 200,
     memoMethod: (text) => sqlite.prepare(text),
