@@ -16,7 +16,14 @@ import { uniq } from 'es-toolkit/array';
 import { t } from '@/lib/i18n';
 import { spellDay } from '@/lib/wording/dates';
 import { dotted, spellAge, spellBirthDate, spellSex, spellWeight } from '@/lib/wording/dogs';
-import { recordDay, recordDetail, recordTitle, taskName } from '@/lib/wording/medical';
+import {
+  careName,
+  recordDay,
+  recordDetail,
+  recordTitle,
+  spellRestriction,
+  taskName,
+} from '@/lib/wording/medical';
 
 // The summary leaves the rescue, so it holds only what is named here.
 
@@ -70,7 +77,7 @@ function dueLines(records: MedicalRecord[], today: Day): SummaryLine[] {
   const projected = treatmentTimeline(records, today)?.coming.flatMap((step) => step.projected);
   return [
     ...heartwormDuesOf(records).map(({ dueDate, task }) => due(dueDate, taskName(task))),
-    ...careDuesOf(records).map((care) => due(care.dueDate, recordTitle(care))),
+    ...careDuesOf(records).map((care) => due(care.dueDate, careName(care))),
     ...(projected ?? []).map(({ day, step }) => ({
       day,
       title: taskName(step),
@@ -88,14 +95,9 @@ const recordLine = (record: MedicalRecord): SummaryLine => ({
   notes: record.notes,
 });
 
-function spellRestriction(records: MedicalRecord[], today: Day): string | null {
-  const rest = exerciseRestriction(records, today);
-  if (!rest) return null;
-  return rest.until ? t('summary.restUntil', { day: spellDay(rest.until) }) : t('summary.rest');
-}
-
 export function summaryContent(file: DogFile, today: Day) {
   const records = [...file.records].sort(newestFirst);
+  const rest = exerciseRestriction(records, today);
   const history = uniq(recordTypes.map((type) => TOPICS[type])).flatMap((topic) => {
     const lines = records.filter(({ type }) => TOPICS[type] === topic).map(recordLine);
     // A vet needs to see that there is no vaccine or test on file.
@@ -104,7 +106,7 @@ export function summaryContent(file: DogFile, today: Day) {
   });
   return {
     facts: profileFacts(file, today),
-    restriction: spellRestriction(records, today),
+    restriction: rest && spellRestriction(rest),
     tables: [{ title: t('summary.due'), lines: dueLines(records, today) }, ...history],
   };
 }

@@ -49,3 +49,6 @@ export function spellDue(dueDate: Day, today: Day): string {
     ? t('medical.due.ahead', { count: days })
     : t('medical.due.on', { day: spellDay(dueDate) });
 }
+
+export const spellRestriction = ({ until }: { until: Day | null }) =>
+  until ? t('medical.timeline.restUntil', { day: spellDay(until) }) : t('medical.timeline.rest');

@@ -12,8 +12,8 @@ import { Group } from '@/components/ui/Group';
 import { Panel } from '@/components/ui/Panel';
 import { useToday } from '@/hooks/use-today';
 import { t } from '@/lib/i18n';
-import { spellDay } from '@/lib/wording/dates';
 import { dotted } from '@/lib/wording/dogs';
+import { spellRestriction } from '@/lib/wording/medical';
 import { Milestone, type MilestoneProps } from './Milestone';
 import { comingMilestones, nextMilestone, pastMilestone } from './milestones';
 import { TreatmentActions } from './TreatmentActions';
@@ -47,17 +47,7 @@ export function TreatmentTimeline({ file }: { file: DogFile }) {
     <View role="group" aria-label={label}>
       <Group label={dotted(label, plan && t(`medical.plan.${plan}`))}>
         <Panel>
-          {rest && (
-            <Callout
-              tone="warning"
-              icon="bed-outline"
-              text={
-                rest.until
-                  ? t('medical.timeline.restUntil', { day: spellDay(rest.until) })
-                  : t('medical.timeline.rest')
-              }
-            />
-          )}
+          {rest && <Callout tone="warning" icon="bed-outline" text={spellRestriction(rest)} />}
           <View role="list">
             {milestones.map((milestone, index) => (
               <Milestone key={index} {...milestone} last={index === milestones.length - 1} />
