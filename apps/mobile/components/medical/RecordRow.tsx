@@ -1,5 +1,6 @@
 import type { MedicalRecord } from '@dogear/domain';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { useStack } from '@/hooks/use-go';
@@ -7,7 +8,6 @@ import { t } from '@/lib/i18n';
 import { dotted } from '@/lib/wording/dogs';
 import { recordDay, recordDetail, recordTitle } from '@/lib/wording/medical';
 import { typeIcons } from './looks';
-import { StyleSheet } from 'react-native';
 
 export const RecordRow = memo(function RecordRow({ record }: { record: MedicalRecord }) {
   const stack = useStack();

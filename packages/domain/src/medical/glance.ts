@@ -1,9 +1,10 @@
 import type { Day } from '../common/day.ts';
+import { compareText } from '../common/text.ts';
 import type { DogFile } from '../dogs/dog-file.ts';
 import { summarize, type DogSummary } from '../dogs/summary.ts';
 import { heartwormAlerts } from './alerts.ts';
 import { careReminders, latestBySeries } from './care.ts';
-import { standingPositives } from './heartworm.ts';
+import { standingPositives, type HeartwormDue } from './heartworm.ts';
 import { awaitsResult } from './next-record.ts';
 import type { VaccineFamily } from './products.ts';
 import { newestFirst, type MedicalRecord, type RecordType } from './record.ts';
@@ -22,6 +23,8 @@ export interface Glance {
   record?: MedicalRecord;
   /** When that record's next dose or test is due. */
   dueDate?: Day;
+  /** What heartworm treatment calls for first. */
+  step?: HeartwormDue;
 }
 
 /** The record to add where nothing is known. */
@@ -34,10 +37,11 @@ export const glanceRecords: Record<GlanceTopic, { type: RecordType; name?: strin
   spayNeuter: { type: 'spayNeuter' },
 };
 
-function treatmentState(dog: DogSummary, today: Day): GlanceState | null {
+function treatmentOf(dog: DogSummary, today: Day): Pick<Glance, 'state' | 'step'> | null {
   const [alert] = heartwormAlerts([dog], today);
-  if (alert) return alert.level === 'overdue' ? 'overdue' : 'due';
-  return dog.heartwormDues.length > 0 ? 'inTreatment' : null;
+  if (alert) return { state: alert.level === 'overdue' ? 'overdue' : 'due', step: alert };
+  const [step] = [...dog.heartwormDues].sort((a, b) => compareText(a.dueDate, b.dueDate));
+  return step ? { state: 'inTreatment', step } : null;
 }
 
 /** Where a dog stands on each routine matter. It is due or overdue only where the Dashboard says so. */
@@ -63,10 +67,12 @@ export function medicalGlance(file: DogFile, today: Day): Glance[] {
   }
 
   const positive = standingPositives(records).at(-1);
-  const state = treatmentState(summary, today) ?? (positive && 'positive');
+  const treatment = treatmentOf(summary, today) ?? (positive && { state: 'positive' as const });
   const altered = records.find(({ type }) => type === 'spayNeuter');
   return [
-    state ? { topic: 'heartworm', state, record: positive } : routine('heartworm', /^hwTest$/),
+    treatment
+      ? { topic: 'heartworm', record: positive, ...treatment }
+      : routine('heartworm', /^hwTest$/),
     routine('distemper', /^vaccine:distemper$/),
     routine('bordetella', /^vaccine:bordetella$/),
     routine('rabies', /^vaccine:rabies$/),

@@ -5,10 +5,11 @@ import { limits } from '../common/limits.ts';
 import { requiredText } from '../common/text.ts';
 import { optionalTypedDay, typedDay } from '../common/typed-day.ts';
 import { isTreatmentRecord } from './heartworm.ts';
-import { answerableSteps, heartwormTypes, planAnchorId, settles } from './next-record.ts';
+import { planAnchorId, settles } from './next-record.ts';
 import {
   dayIn,
   isRabiesShot,
+  owesAnswer,
   resultIn,
   suggestedDueOf,
   type FormSetting,
@@ -20,10 +21,9 @@ import type { MedicalRecord } from './record.ts';
 const dueTextOf = (form: RecordForm, setting: FormSetting) =>
   form.nextDue ?? suggestedDueOf(form, setting) ?? '';
 
-function fieldRules(form: RecordForm, { today, records, saved }: FormSetting) {
+function fieldRules(form: RecordForm, setting: FormSetting) {
+  const { today, saved } = setting;
   const date = dayIn(form.date, today);
-  const mustAnswer =
-    heartwormTypes.includes(form.type) && answerableSteps(records, saved).length > 0;
   const needsText = form.type === 'note' && (form.followsRecordId || !form.name.trim());
   return z.object({
     ...recordFields,
@@ -44,7 +44,7 @@ function fieldRules(form: RecordForm, { today, records, saved }: FormSetting) {
     followsRecordId: z
       .string()
       .nullable()
-      .refine((id) => id !== '' || !mustAnswer, 'Choose a step, or “None of these”.')
+      .refine(() => !owesAnswer(form, setting), 'Choose a step, or “None of these”.')
       .transform((id) => id || null),
   });
 }

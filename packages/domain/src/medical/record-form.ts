@@ -1,7 +1,12 @@
 import { addSpan, daysBetween, type Day } from '../common/day.ts';
 import { readTypedDay } from '../common/typed-day.ts';
 import { isClearingTest } from './heartworm.ts';
-import { answerableSteps, isMonthlyCourse, type RecordStart } from './next-record.ts';
+import {
+  answerableSteps,
+  heartwormTypes,
+  isMonthlyCourse,
+  type RecordStart,
+} from './next-record.ts';
 import { vaccineFamily } from './products.ts';
 import { testResults, type MedicalRecord } from './record.ts';
 import { suggestNextDue, type DueBackground } from './suggested-due.ts';
@@ -33,6 +38,15 @@ export interface FormSetting extends DueBackground {
 
 export const isRabiesShot = ({ type, name }: Pick<RecordForm, 'type' | 'name'>) =>
   type === 'vaccine' && vaccineFamily(name) === 'rabies';
+
+/** Whether the dog has open steps, and the user has yet to say which this record answers. */
+export const owesAnswer = (
+  { type, followsRecordId }: Pick<RecordForm, 'type' | 'followsRecordId'>,
+  { records, saved }: FormSetting,
+) =>
+  followsRecordId === '' &&
+  heartwormTypes.includes(type) &&
+  answerableSteps(records, saved).length > 0;
 
 export const resultIn = ({ result }: RecordForm) => (result === 'waiting' ? null : result || null);
 

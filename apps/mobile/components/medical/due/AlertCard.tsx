@@ -8,12 +8,10 @@ import { Initial } from '@/components/ui/Initial';
 import { useCardStyle } from '@/components/ui/Panel';
 import { Touchable } from '@/components/ui/Touchable';
 import { useGo, useStack } from '@/hooks/use-go';
-import { usePalette } from '@/hooks/use-palette';
 import { useRescue } from '@/hooks/use-rescue';
 import { t } from '@/lib/i18n';
 import { taskName } from '@/lib/wording/medical';
-import { corner, space, tintOf } from '@/theme/tokens';
-import { alertLooks } from '../looks';
+import { alertGrounds, corner, space } from '@/theme/tokens';
 import { AlertLine } from './AlertLine';
 import { DueActions } from './DueActions';
 import { StartTreatmentButton } from './StartTreatmentButton';
@@ -24,7 +22,7 @@ export const AlertCard = memo(function AlertCard(alert: HeartwormAlert) {
   const stack = useStack();
   // A new phone shows the server's alerts before it holds their dogs.
   const dog = useRescue(({ dogsById }) => dogsById.get(dogId));
-  const backgroundColor = tintOf(usePalette()[alertLooks[level].tone]);
+  const backgroundColor = alertGrounds[level];
   return (
     <View
       role="group"

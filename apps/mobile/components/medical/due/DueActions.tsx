@@ -1,15 +1,17 @@
 import { useState, type ReactNode } from 'react';
-import { ActionButton, type ActionButtonProps } from '@/components/ui/ActionButton';
+import { StyleSheet } from 'react-native';
+import { ActionButton } from '@/components/ui/ActionButton';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { t } from '@/lib/i18n';
+import { space } from '@/theme/tokens';
 import type { DueItem } from './due-item';
 import { NoLongerNeededDialog } from './NoLongerNeededDialog';
 import { RescheduleDialog } from './RescheduleDialog';
-import { StyleSheet } from 'react-native';
-import { space } from '@/theme/tokens';
 
-interface DueActionsProps extends Pick<ActionButtonProps, 'look'> {
+interface DueActionsProps {
   due: DueItem;
+  /** Plain buttons share one line. Among quiet ones, Done has a line of its own. */
+  look: 'plain' | 'quiet';
   onDone?: () => void;
   /** It was rescheduled, or is no longer needed. */
   onSettled?: () => void;
@@ -35,10 +37,12 @@ export function DueActions({ due, look, onDone, onSettled }: DueActionsProps) {
       onPress={onPress}
     />
   );
+  const done = onDone && button(t('common.done'), onDone);
   return (
     <>
+      {look === 'quiet' && done}
       <ButtonRow>
-        {onDone && button(t('common.done'), onDone)}
+        {look === 'plain' && done}
         {button(t('medical.action.reschedule'), () =>
           setDialog(<RescheduleDialog {...dialogProps} />),
         )}

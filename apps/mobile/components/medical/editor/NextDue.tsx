@@ -10,7 +10,7 @@ import {
 } from '@dogear/domain';
 import { useController, useWatch } from 'react-hook-form';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { Chips } from '@/components/ui/Chips';
+import { Chips, ToggleChip } from '@/components/ui/Chips';
 import { DateField } from '@/components/ui/DateField';
 import type { EditorProps } from '@/hooks/use-record-editor';
 import { t } from '@/lib/i18n';
@@ -69,19 +69,18 @@ export function NextDue({ editor: { form, control, setting, change } }: EditorPr
           onChange={(rabiesYears) => change(() => ({ rabiesYears, nextDue: null }))}
         />
       )}
-      {offer && (
+      {(suggested || shown !== '') && (
+        <ToggleChip
+          label={t('medical.offer.none')}
+          checked={shown === ''}
+          onPress={() => onChange(shown ? '' : null)}
+        />
+      )}
+      {offer && shown !== '' && (
         <ActionButton
           compact
           label={t(`medical.offer.${offer.kind}`, { day: spellDay(offer.day) })}
           onPress={() => onChange(offer.day === suggested ? null : spellDay(offer.day))}
-        />
-      )}
-      {shown !== '' && (
-        <ActionButton
-          compact
-          look="plain"
-          label={t('medical.offer.clear')}
-          onPress={() => onChange('')}
         />
       )}
     </WithShortcuts>

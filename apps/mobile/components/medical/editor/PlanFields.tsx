@@ -1,14 +1,31 @@
-import { isTreatmentRecord, stepsOfPlan, treatmentPlans, withPlan, withStep } from '@dogear/domain';
+import {
+  isTreatmentRecord,
+  owesAnswer,
+  stepsOfPlan,
+  treatmentPlans,
+  withPlan,
+  withStep,
+} from '@dogear/domain';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Chips } from '@/components/ui/Chips';
 import { Dropdown } from '@/components/ui/Dropdown';
 import { Field } from '@/components/ui/Field';
 import type { EditorProps } from '@/hooks/use-record-editor';
 import { t } from '@/lib/i18n';
+import { SettledStep } from './SettledStep';
 
 export function PlanFields({ editor: { control, job, setting, change } }: EditorProps) {
-  const [type, plan, step] = useWatch({ control, name: ['type', 'plan', 'step'] });
-  if (!isTreatmentRecord({ type })) return null;
+  const [type, plan, step, followsRecordId] = useWatch({
+    control,
+    name: ['type', 'plan', 'step', 'followsRecordId'],
+  });
+  const [choosing, setChoosing] = useState(job.purpose === 'startPlan');
+  if (owesAnswer({ type, followsRecordId }, setting)) return null;
+  if (!isTreatmentRecord({ type })) return plan && step && <SettledStep plan={plan} step={step} />;
+  if (plan && step && !choosing) {
+    return <SettledStep plan={plan} step={step} onChange={() => setChoosing(true)} />;
+  }
 
   // A treatment on no plan is one whose dates the vet sets.
   const shownPlan = plan ?? 'vetDates';
@@ -20,7 +37,10 @@ export function PlanFields({ editor: { control, job, setting, change } }: Editor
           label={t('medical.field.plan')}
           value={shownPlan}
           choices={treatmentPlans.map((value) => ({ value, label: t(`medical.plan.${value}`) }))}
-          onChange={(picked) => change((form) => withPlan(form, picked, setting.records))}
+          onChange={(picked) => {
+            setChoosing(true);
+            change((form) => withPlan(form, picked, setting.records));
+          }}
         />
       </Field>
       {step && steps.includes(step) && (

@@ -1,8 +1,11 @@
 import type { DogFile } from '@dogear/domain';
+import { useEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 import { FormPage } from '@/components/ui/FormPage';
 import { Panel } from '@/components/ui/Panel';
 import { useRecordEditor } from '@/hooks/use-record-editor';
 import { t } from '@/lib/i18n';
+import type { EditorJob } from '@/lib/medical/editor-job';
 import { AlsoGiveTo } from './AlsoGiveTo';
 import { DateGiven } from './DateGiven';
 import { DeleteRecord, useDeleteRecord } from './DeleteRecord';
@@ -13,16 +16,23 @@ import { PlanFields } from './PlanFields';
 import { StepQuestion } from './StepQuestion';
 import { TypeFields } from './TypeFields';
 import { TypePicker } from './TypePicker';
-import type { EditorJob } from '@/lib/medical/editor-job';
 
 export function RecordEditor({ file, job }: { file: DogFile; job: EditorJob }) {
   const editor = useRecordEditor(file, job);
   const deletion = useDeleteRecord();
   const { purpose, saved } = job;
-  // Where the plan is settled already, it stands after what the user came to enter.
-  const planFirst = purpose === 'startPlan' || purpose === 'add';
+
+  // A refused text field takes the focus, and so comes into view. These choices, at the top, cannot.
+  const scrollRef = useRef<ScrollView>(null);
+  const { errors, submitCount } = editor.form.formState;
+  const unanswered = Boolean(errors.result ?? errors.followsRecordId);
+  useEffect(() => {
+    if (unanswered) scrollRef.current?.scrollTo({ y: 0 });
+  }, [unanswered, submitCount]);
+
   return (
     <FormPage
+      scrollRef={scrollRef}
       title={t(`medical.editor.title.${purpose}`)}
       form={{ ...editor.form, saving: editor.form.saving || deletion.busy }}
     >
@@ -31,11 +41,10 @@ export function RecordEditor({ file, job }: { file: DogFile; job: EditorJob }) {
         {purpose === 'startPlan' && <PlanFields editor={editor} />}
         <TypePicker editor={editor} />
         <StepQuestion editor={editor} />
-        {purpose === 'add' && <PlanFields editor={editor} />}
+        {purpose !== 'startPlan' && <PlanFields editor={editor} />}
         <TypeFields editor={editor} />
         <DateGiven editor={editor} />
         <NextDue editor={editor} />
-        {!planFirst && <PlanFields editor={editor} />}
       </Panel>
       {!saved && <AlsoGiveTo editor={editor} />}
       <PaperworkFields editor={editor} />

@@ -31,7 +31,7 @@ function ResultField({ editor: { control, change } }: EditorProps) {
 /** The fields that `recordKinds` gives this type of record. */
 export function TypeFields({ editor }: EditorProps) {
   const { control } = editor;
-  const type = useWatch({ control, name: 'type' });
+  const [type, step] = useWatch({ control, name: ['type', 'step'] });
   const hasTag = useWatch({ control, compute: isRabiesShot });
   const { fields, commonNames = [] } = recordKinds[type];
   return (
@@ -42,7 +42,7 @@ export function TypeFields({ editor }: EditorProps) {
           editor={editor}
           name="name"
           label={t([`medical.nameOf.${type}`, 'medical.field.name'], { defaultValue: '' })}
-          usual={commonNames}
+          usual={step ? [] : commonNames}
         />
       )}
       {hasTag && (

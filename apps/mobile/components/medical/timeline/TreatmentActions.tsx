@@ -1,7 +1,7 @@
 import { awaitsResult, type ComingStep, type Dog, type MedicalRecord } from '@dogear/domain';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { Field } from '@/components/ui/Field';
+import { AppText } from '@/components/ui/AppText';
 import { useStack } from '@/hooks/use-go';
 import { t } from '@/lib/i18n';
 import type { Routes } from '@/lib/routes/routes';
@@ -27,15 +27,16 @@ export function TreatmentActions({ dog, done, coming, needsPlan }: TreatmentActi
   return (
     <View style={styles.actions}>
       {coming.map((step) => (
-        <Field
-          key={step.recordId}
-          label={t('medical.timeline.nextUp', { step: taskName(step.task) })}
-        >
+        <View key={step.recordId} style={styles.actions}>
+          <AppText kind="detailStrong">
+            {t('medical.timeline.nextUp', { step: taskName(step.task) })}
+          </AppText>
           <DueActions
+            look="quiet"
             due={{ ...step, dogId, dogName, what: taskName(step.task) }}
             onDone={open({ follows: step.recordId })}
           />
-        </Field>
+        </View>
       ))}
       {waiting && (
         <ActionButton
@@ -44,14 +45,16 @@ export function TreatmentActions({ dog, done, coming, needsPlan }: TreatmentActi
           onPress={open({ recordId: waiting.id })}
         />
       )}
-      {monthly && !waiting && (
+      {needsPlan && <StartTreatmentButton dogId={dogId} dogName={dogName} />}
+      {(monthly || needsPlan) && !waiting && (
         <ActionButton
           compact
+          look="plain"
+          icon="test-tube"
           label={t('medical.action.recordTest')}
-          onPress={open({ follows: monthly.recordId, type: 'hwTest' })}
+          onPress={open({ follows: monthly?.recordId, type: 'hwTest' })}
         />
       )}
-      {needsPlan && <StartTreatmentButton dogId={dogId} dogName={dogName} />}
     </View>
   );
 }
