@@ -47,7 +47,8 @@ export function AppDialog({
               style={styles.scroll}
               contentContainerStyle={styles.content}
             >
-              <View style={styles.heading}>
+              {/* A browser focuses this, and not the first field, which would raise the keyboard. */}
+              <View tabIndex={-1} style={styles.heading}>
                 <AppText kind="title" heading={2}>
                   {title}
                 </AppText>
@@ -85,7 +86,7 @@ const styles = StyleSheet.create({
   },
   scroll: { marginTop: 0, flexGrow: 0 },
   content: { gap: space.lg, paddingTop: space.xl, paddingBottom: space.xs },
-  heading: { gap: space.sm, paddingHorizontal: space.lg },
+  heading: { gap: space.sm, paddingHorizontal: space.lg, outlineStyle: 'solid', outlineWidth: 0 },
   padded: { gap: space.lg, paddingHorizontal: space.lg },
   buttons: { padding: space.lg },
 });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useStack } from '@/hooks/use-go';
 import { t } from '@/lib/i18n';
 import { ActionButton } from './ActionButton';
-import { AskDialog } from './AskDialog';
+import { DiscardDialog } from './DiscardDialog';
 import { Page, type PageProps } from './Page';
 
 interface FormPageProps extends PageProps {
@@ -44,15 +44,7 @@ export function FormPage({
     >
       {children}
       {leaving && (
-        <AskDialog
-          danger
-          title={t('common.unsaved.title')}
-          body={t('common.unsaved.body')}
-          cancelLabel={t('common.unsaved.keep')}
-          confirmLabel={t('common.discard')}
-          onConfirm={() => stack.dispatch(leaving)}
-          onClose={() => setLeaving(null)}
-        />
+        <DiscardDialog onDiscard={() => stack.dispatch(leaving)} onClose={() => setLeaving(null)} />
       )}
     </Page>
   );
