@@ -1,5 +1,5 @@
 import type { Notice } from '@dogear/client';
-import { PLACEMENT, subjectOf, type HistoryEntry } from '@dogear/domain';
+import { PLACEMENT, subjectOf, type DogFile, type HistoryEntry } from '@dogear/domain';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { useAction } from '@/hooks/use-action';
 import { useDogFile } from '@/hooks/use-dog-file';
@@ -8,36 +8,37 @@ import { useLocalRescue } from '@/hooks/use-rescue';
 import { titleOf, typedValuesOf } from '@/lib/changes/describe';
 import { t } from '@/lib/i18n';
 import { spellDay } from '@/lib/wording/dates';
+import { spellMove } from '@/lib/wording/placement';
 import { ChangeCard } from './ChangeCard';
 
-const spellMove = (name: string, { by, to, date }: HistoryEntry) =>
-  t('changes.standsAt', {
+function spellTeammatesMove(file: DogFile, move: HistoryEntry): string {
+  const { by, to, date, reason } = move;
+  return t(reason === 'picked' ? 'changes.standsAt' : 'changes.recorded', {
     who: by.displayName,
-    name,
+    name: file.dog.name,
     status: t(`dogs.status.${to}`),
+    move: spellMove(file, move),
     day: spellDay(date),
   });
+}
 
-function accountOf(notice: Notice, lastMove: HistoryEntry | undefined) {
-  const { subjectName } = notice;
+function accountOf(notice: Notice, file: DogFile | undefined, uid: string) {
+  const storyOf = (move: HistoryEntry | undefined, ...rest: (string | false)[]) =>
+    [file && move && spellTeammatesMove(file, move), ...rest].filter(Boolean).join(' ');
   if (notice.kind === 'overridden') {
-    return {
-      title: subjectName,
-      story: `${spellMove(subjectName, notice.move)} ${t('changes.overridden')}`,
-    };
+    return { title: notice.subjectName, story: storyOf(notice.move, t('changes.overridden')) };
   }
-  const sentences = notice.lostFields.includes(PLACEMENT)
-    ? [
-        lastMove && spellMove(subjectName, lastMove),
-        t('changes.lostPlacement'),
-        notice.command.type === 'addAdopter' && t('changes.applicantKept'),
-      ]
-    : [t('changes.lostFields')];
-  return {
-    title: titleOf(notice),
-    story: sentences.filter(Boolean).join(' '),
-    values: typedValuesOf(notice.command, notice.lostFields),
-  };
+  const { command, lostFields } = notice;
+  const title = titleOf(notice);
+  if (!lostFields.includes(PLACEMENT)) {
+    return { title, story: t('changes.lostFields'), values: typedValuesOf(command, lostFields) };
+  }
+  const story = storyOf(
+    file?.history.findLast(({ by }) => by.uid !== uid),
+    t('changes.lostPlacement'),
+    command.type === 'addAdopter' && t('changes.applicantKept'),
+  );
+  return { title, story, values: typedValuesOf(command) };
 }
 
 /** A change of this user's that gave way to a teammate's, and what happened. */
@@ -50,10 +51,10 @@ export function LostChange({ notice }: { notice: Notice }) {
       ? subjectOf(notice.command)
       : ({ kind: 'dog', id: notice.dogId } as const);
   const { uid } = rescue.store.getState().member;
-  const lastMove = useDogFile(id).file?.history.findLast(({ by }) => by.uid !== uid);
+  const { file } = useDogFile(id);
   const open = { dog: go.toDog, foster: go.toFoster, run: go.toRun }[kind];
   return (
-    <ChangeCard {...accountOf(notice, lastMove)}>
+    <ChangeCard {...accountOf(notice, file, uid)}>
       <ActionButton compact label={t('changes.open')} onPress={() => open(id)} />
       <ActionButton compact label={t('changes.gotIt')} onPress={dismiss.run} />
     </ChangeCard>
