@@ -19,6 +19,6 @@ export function CardButtons({ underRow, children }: CardButtonsProps) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  underRow: { paddingTop: 0 },
+  buttons: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  underRow: { paddingTop: 0, paddingBottom: space.md },
 });

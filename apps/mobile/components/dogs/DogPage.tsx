@@ -13,23 +13,27 @@ import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Column';
 import { PageBar } from '@/components/ui/PageBar';
 import { PageFrame } from '@/components/ui/PageFrame';
+import { useScrollTarget } from '@/hooks/use-scroll-target';
 import { useToday } from '@/hooks/use-today';
 import { dogFacts } from '@/lib/wording/dogs';
-import { space } from '@/theme/tokens';
+import { size, space } from '@/theme/tokens';
 import { DogFigures } from './DogFigures';
 import { DogMenu } from './DogMenu';
 import { ProfileSection } from './ProfileSection';
 import { WithDogFile } from './WithDogFile';
 
+const BAR_HEIGHT = size.target + space.lg;
+
 function FilePage({ file }: { file: DogFile }) {
   const { top } = useSafeAreaInsets();
   const facts = dogFacts(file.dog, useToday());
+  const { scrollRef, contentRef, targetRef, scrollToTarget } = useScrollTarget(top + BAR_HEIGHT);
   return (
     <PageFrame underStatusBar>
       <View style={[styles.overPhoto, { top }]}>
         <PageBar actions={<DogMenu file={file} />} />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView ref={scrollRef} innerViewRef={contentRef} keyboardShouldPersistTaps="handled">
         <PhotoCarousel file={file} />
         <Column style={styles.sections}>
           <View style={styles.head}>
@@ -40,13 +44,15 @@ function FilePage({ file }: { file: DogFile }) {
               {facts ? <AppText tone="muted">{facts}</AppText> : null}
             </View>
             <NextDogOffer dogId={file.dog.id} />
-            <StatusPicker file={file} />
+            <StatusPicker file={file} onShowPlacement={scrollToTarget} />
             <DogFigures file={file} />
           </View>
           <ProfileSection dog={file.dog} />
           <MedicalSection file={file} />
           <DocumentsSection file={file} />
-          <PlacementSection file={file} />
+          <View ref={targetRef}>
+            <PlacementSection file={file} />
+          </View>
           <TransportSection file={file} />
           <SharingSwitch file={file} />
         </Column>

@@ -1,5 +1,4 @@
 import { contactFacts } from '@/components/contact/contact-facts';
-import { ContactHead } from '@/components/contact/ContactHead';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Page } from '@/components/ui/Page';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -8,6 +7,7 @@ import { useStack } from '@/hooks/use-go';
 import { t } from '@/lib/i18n';
 import { DeleteFoster } from './DeleteFoster';
 import { FosterDogs } from './FosterDogs';
+import { FosterHead } from './FosterHead';
 import { MissingFoster } from './MissingFoster';
 
 export function FosterPage({ fosterId, onDeleted }: { fosterId: string; onDeleted: () => void }) {
@@ -26,7 +26,7 @@ export function FosterPage({ fosterId, onDeleted }: { fosterId: string; onDelete
       }
     >
       <RowGroup>
-        <ContactHead contact={home} detail={t('fosters.dogCount', { count: home.dogs.length })} />
+        <FosterHead foster={home} />
         {contactFacts(home)}
       </RowGroup>
       <FosterDogs home={home} />

@@ -2,6 +2,7 @@ import { adoptionCautions, type Adopter, type DogFile } from '@dogear/domain';
 import { Callout } from '@/components/ui/Callout';
 import { t } from '@/lib/i18n';
 import { spellDay } from '@/lib/wording/dates';
+import { taskName } from '@/lib/wording/medical';
 import { spellNewStatus } from '@/lib/wording/placement';
 import { MoveDialog } from './MoveDialog';
 
@@ -30,12 +31,15 @@ export function AdoptDialog({ file: { dog, records }, adopter, onClose }: AdoptD
       done={spellNewStatus(dog.name, 'Adopted')}
       onClose={onClose}
     >
-      {adoptionCautions(records).map(({ kind, day }) => (
+      {adoptionCautions(records).map(({ kind, due }) => (
         <Callout
           key={kind}
           tone="warning"
           icon="alert-outline"
-          text={t(`placement.caution.${kind}`, { dog: dog.name, day: day && spellDay(day) })}
+          text={t(`placement.caution.${kind}`, {
+            dog: dog.name,
+            ...(due && { step: taskName(due.task), day: spellDay(due.dueDate) }),
+          })}
         />
       ))}
     </MoveDialog>

@@ -20,19 +20,21 @@ export function AdopterCard({ file, onAsk }: PlacementPartProps) {
       <ContactHead
         contact={adopter}
         detail={spellOutcome(adopter)}
-        trailing={<EditAdopterButton look="plain" adopter={adopter} />}
+        trailing={<EditAdopterButton adopter={adopter} />}
       />
       {contactFacts(adopter)}
       {isOpen && (
         <CardButtons>
           <ActionButton
             compact
+            look="plain"
             label={t('placement.end.action')}
             onPress={() => onAsk({ to: 'endApplication', adopter })}
           />
           {isInCare(file.dog) && (
             <ActionButton
               compact
+              look="plain"
               label={t('placement.adopt.action')}
               spokenLabel={t('placement.adopt.actionBy', { name: adopter.name })}
               onPress={() => onAsk({ to: 'adopt', adopter })}

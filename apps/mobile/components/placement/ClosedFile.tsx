@@ -1,12 +1,10 @@
 import type { Dog } from '@dogear/domain';
-import { CardButtons } from '@/components/contact/CardButtons';
 import { statusLooks } from '@/components/dogs/status-looks';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { ListRow } from '@/components/ui/ListRow';
-import { Panel } from '@/components/ui/Panel';
 import { t } from '@/lib/i18n';
 import { spellDay } from '@/lib/wording/dates';
 import { dotted } from '@/lib/wording/dogs';
+import { StatusCard } from './StatusCard';
 
 interface ClosedFileProps {
   closed: NonNullable<Dog['closed']>;
@@ -16,15 +14,12 @@ interface ClosedFileProps {
 /** Stands in the status picker's place while a file is closed. */
 export function ClosedFile({ closed: { kind, date, note }, onReopen }: ClosedFileProps) {
   return (
-    <Panel flush>
-      <ListRow
-        icon={statusLooks.Closed.icon}
-        title={t(`placement.move.${kind}`)}
-        detail={dotted(spellDay(date), note)}
-      />
-      <CardButtons underRow>
-        <ActionButton compact label={t('placement.closure.reopen')} onPress={onReopen} />
-      </CardButtons>
-    </Panel>
+    <StatusCard
+      icon={statusLooks.Closed.icon}
+      title={t(`placement.move.${kind}`)}
+      detail={dotted(spellDay(date), note)}
+    >
+      <ActionButton compact label={t('placement.closure.reopen')} onPress={onReopen} />
+    </StatusCard>
   );
 }

@@ -30,7 +30,7 @@ export function FosterChooser({ dog, onClose }: { dog: Dog; onClose: () => void 
 
   return (
     <AppDialog flush title={t('fosters.place.title', { dog: dog.name })} onClose={onClose}>
-      {(others.length > 0 || typed !== '') && (
+      {(found.length > 0 || typed !== '') && (
         <View style={styles.search}>
           <SearchField label={t('fosters.search')} value={typed} onChange={setTyped} />
         </View>

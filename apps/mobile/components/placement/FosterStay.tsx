@@ -26,12 +26,14 @@ export function FosterStay({ file, onAsk }: PlacementPartProps) {
       <CardButtons>
         <ActionButton
           compact
+          look="plain"
           label={t('fosters.place.move')}
           spokenLabel={t('fosters.place.moveSpoken')}
           onPress={() => onAsk({ to: 'chooseFoster' })}
         />
         <ActionButton
           compact
+          look="plain"
           label={t('common.remove')}
           spokenLabel={t('fosters.remove.spoken', { dog: file.dog.name })}
           onPress={() => onAsk({ to: 'removeFoster', fosterName: foster.name })}

@@ -30,6 +30,8 @@ function Acquaintance({ details, isFoster, applications }: KnownPerson) {
       {blanks.length > 0 && (
         <ActionButton
           compact
+          look="plain"
+          icon="auto-fix"
           label={t('placement.known.fill')}
           spokenLabel={t('placement.known.fillFrom', { name: details.name })}
           onPress={fillBlanks}

@@ -1,9 +1,9 @@
 import { missingPerson } from '@dogear/domain';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { Callout } from '@/components/ui/Callout';
 import { useStack } from '@/hooks/use-go';
 import { t } from '@/lib/i18n';
 import type { PlacementPartProps } from './PlacementDialog';
+import { StatusCard } from './StatusCard';
 
 /** Offers the form for as long as a status lacks the adopter or foster that it implies. */
 export function MissingPerson({ file: { dog }, onAsk }: PlacementPartProps) {
@@ -19,8 +19,8 @@ export function MissingPerson({ file: { dog }, onAsk }: PlacementPartProps) {
     foster: { label: t('fosters.choose'), onPress: () => onAsk({ to: 'chooseFoster' }) },
   };
   return (
-    <Callout text={t(`placement.missing.${missing}`, { dog: dog.name })}>
+    <StatusCard icon="account-question-outline" title={t(`placement.missing.${missing}`)}>
       <ActionButton compact {...offers[missing]} />
-    </Callout>
+    </StatusCard>
   );
 }

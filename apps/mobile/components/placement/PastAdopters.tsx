@@ -30,11 +30,12 @@ function PastAdopter({ adopter, file, onAsk }: PlacementPartProps & { adopter: A
         <>
           <ContactButtons contact={adopter} />
           {contactFacts(adopter)}
-          <CardButtons underRow>
+          <CardButtons>
             <EditAdopterButton adopter={adopter} />
             {isInCare(file.dog) && adopter.outcome !== 'returned' && (
               <ActionButton
                 compact
+                look="plain"
                 label={t('placement.adopt.action')}
                 spokenLabel={t('placement.adopt.actionBy', { name: adopter.name })}
                 onPress={() => onAsk({ to: 'adopt', adopter })}

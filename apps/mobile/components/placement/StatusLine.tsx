@@ -8,15 +8,14 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { statusLooks } from '@/components/dogs/status-looks';
 import { ActionButton, type ActionButtonProps } from '@/components/ui/ActionButton';
-import { AppText } from '@/components/ui/AppText';
 import { Dropdown } from '@/components/ui/Dropdown';
 import { useAction } from '@/hooks/use-action';
-import { useFoster } from '@/hooks/use-fosters';
 import { useStack } from '@/hooks/use-go';
 import { useLocalRescue } from '@/hooks/use-rescue';
+import { arrowsOpenList } from '@/lib/device/arrows-open-list';
 import { toastDone } from '@/lib/feedback/toast';
 import { t } from '@/lib/i18n';
-import { spellNewStatus, spellWhereabouts } from '@/lib/wording/placement';
+import { spellNewStatus } from '@/lib/wording/placement';
 import { corner, size, space } from '@/theme/tokens';
 import type { PlacementPartProps } from './PlacementDialog';
 
@@ -27,7 +26,6 @@ export function StatusLine({ file, onAsk }: PlacementPartProps) {
   const rescue = useLocalRescue();
   const stack = useStack();
   const adopter = currentAdopter(file);
-  const whereabouts = spellWhereabouts(file, useFoster(dog.fosterId)?.name);
   const adopt = () => onAsk({ to: 'adopt', adopter });
 
   const pick = useAction(async (status: DogStatus) => {
@@ -46,7 +44,7 @@ export function StatusLine({ file, onAsk }: PlacementPartProps) {
 
   return (
     <View style={styles.line}>
-      <View style={styles.status}>
+      <View style={styles.status} {...arrowsOpenList}>
         <Dropdown
           label={t('placement.status')}
           choices={choices}
@@ -58,11 +56,6 @@ export function StatusLine({ file, onAsk }: PlacementPartProps) {
       {isInCare(dog) && missingPerson(dog) !== 'adopter' && (
         <ActionButton style={styles.nextStep} {...nextStep} />
       )}
-      {whereabouts ? (
-        <AppText kind="detail" tone="muted" style={styles.whereabouts}>
-          {whereabouts}
-        </AppText>
-      ) : null}
     </View>
   );
 }
@@ -71,5 +64,4 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   status: { flexGrow: 3, maxWidth: '100%' },
   nextStep: { flexGrow: 1, minHeight: size.field, borderRadius: corner.field },
-  whereabouts: { width: '100%', paddingHorizontal: space.xs },
 });

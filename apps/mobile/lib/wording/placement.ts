@@ -21,12 +21,9 @@ const spellMonth = (day: Day, today: Day) =>
 /** How an application stands or ended, under its applicant's name. */
 export function spellOutcome(adopter: Adopter): string {
   const { outcome, adoptedDate } = adopter;
-  return dotted(
-    outcome === 'returned' &&
-      adoptedDate &&
-      t('placement.outcome.adopted', { day: spellDay(adoptedDate) }),
-    t(`placement.outcome.${outcome ?? 'open'}`, { day: spellDay(outcomeDay(adopter)) }),
-  );
+  const last = t(`placement.outcome.${outcome ?? 'open'}`, { day: spellDay(outcomeDay(adopter)) });
+  if (outcome !== 'returned' || !adoptedDate) return last;
+  return `${t('placement.outcome.adopted', { day: spellDay(adoptedDate) })}\n${last}`;
 }
 
 /** One line of someone's past with the rescue: "Adopted Biscuit in March", "Returned Max: moving". */

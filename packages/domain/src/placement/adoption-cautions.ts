@@ -1,17 +1,16 @@
 import { sortBy } from 'es-toolkit/array';
-import type { Day } from '../common/day.ts';
-import { hasNothingScheduled, heartwormDuesOf } from '../medical/heartworm.ts';
+import { hasNothingScheduled, heartwormDuesOf, type HeartwormDue } from '../medical/heartworm.ts';
 import type { MedicalRecord } from '../medical/record.ts';
 
 export interface AdoptionCaution {
   kind: 'untreated' | 'openStep' | 'nothingScheduled' | 'notAltered';
-  /** Of the positive test, or when the step is due. */
-  day?: Day;
+  /** The positive test, or the step that is due first. */
+  due?: HeartwormDue;
 }
 
 function heartwormCaution(records: MedicalRecord[]): AdoptionCaution[] {
   const [due] = sortBy(heartwormDuesOf(records), [({ task }) => task !== 'positive', 'dueDate']);
-  if (due) return [{ kind: due.task === 'positive' ? 'untreated' : 'openStep', day: due.dueDate }];
+  if (due) return [{ kind: due.task === 'positive' ? 'untreated' : 'openStep', due }];
   return hasNothingScheduled(records) ? [{ kind: 'nothingScheduled' }] : [];
 }
 
