@@ -1,14 +1,13 @@
 import { limits, Refusal } from '@dogear/domain';
 import { once } from 'es-toolkit/function';
 import pLimit from 'p-limit';
-import type { Metadata, Sharp } from 'sharp';
+import type { Metadata } from 'sharp';
+import { convertApart } from './convert-apart.ts';
 import { refusedFormatOf } from './picture-format.ts';
 import type { Rendition } from './renditions.ts';
 
-const IMAGE_EDGE = 2560;
-const THUMBNAIL_EDGE = 400;
-/** What one decoder may hold, so that the process stays under 512 MB. */
-const DECODED_BYTES = 300_000_000;
+/** What the decoder may hold, so that it and the server together stay under 512 MB. */
+const DECODED_BYTES = 200_000_000;
 
 const oneAtATime = pLimit(1);
 
@@ -16,7 +15,6 @@ const oneAtATime = pLimit(1);
 const loadSharp = once(async () => {
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
-  sharp.concurrency(1);
   return sharp;
 });
 
@@ -31,23 +29,23 @@ export function refusePicture(code: 'notAnImage' | 'tooLarge', name: string, fau
   return new Refusal(code, message, { file: message });
 }
 
-function checkSize({ width, height, channels, depth, isProgressive }: Metadata, name: string) {
-  if (width * height > limits.uploadPixels) {
+function bytesPerPixel({ format, channels, depth, chromaSubsampling }: Metadata): number {
+  if (format === 'jpeg') return chromaSubsampling === '4:2:0' ? 4 : channels * 2;
+  return depth === 'uchar' ? channels : channels * 2;
+}
+
+function checkSize(header: Metadata, name: string): void {
+  const pixels = header.width * header.height;
+  if (pixels > limits.uploadPixels) {
     const fault = `is over ${limits.uploadPixels / 1e6} megapixels. Send a smaller copy.`;
     throw refusePicture('tooLarge', name, fault);
   }
   // An interlaced picture is decoded whole, where others pass through a few lines at a time.
-  if (isProgressive && width * height * channels * (depth === 'uchar' ? 1 : 2) > DECODED_BYTES) {
-    throw refusePicture('tooLarge', name, 'is too large to open. Save it as an ordinary JPEG.');
+  if (header.isProgressive && pixels * bytesPerPixel(header) > DECODED_BYTES) {
+    const fault = 'is too large for an interlaced picture. Send a smaller copy.';
+    throw refusePicture('tooLarge', name, fault);
   }
 }
-
-const jpegWithin = (picture: Sharp, edge: number) =>
-  picture
-    .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 85 })
-    .toBuffer();
 
 /** An upload as it is stored: upright JPEGs with none of the original's metadata. */
 export async function preparePicture(file: ReceivedFile): Promise<Record<Rendition, Buffer>> {
@@ -59,13 +57,9 @@ export async function preparePicture(file: ReceivedFile): Promise<Record<Renditi
     throw refusePicture('notAnImage', file.name, 'is damaged or cut short. Take or pick it again.');
   };
 
+  // Only the header is read here, so that a refusal does not wait behind other uploads.
   const sharp = await loadSharp();
   const header = await sharp(file.path, { limitInputPixels: false }).metadata().catch(damaged);
   checkSize(header, file.name);
-  return oneAtATime(async () => {
-    // Many phones write JPEGs that raise harmless warnings, so only errors count.
-    const original = sharp(file.path, { autoOrient: true, failOn: 'error' });
-    const image = await jpegWithin(original, IMAGE_EDGE).catch(damaged);
-    return { image, thumbnail: await jpegWithin(sharp(image), THUMBNAIL_EDGE) };
-  });
+  return (await oneAtATime(convertApart, file.path)) ?? damaged();
 }

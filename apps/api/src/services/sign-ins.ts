@@ -16,7 +16,7 @@ import { digestOf, newToken } from './secrets.ts';
 const USE_NOTED_EVERY_MS = HOUR_MS;
 const oldestLivingUse = () => instantIn(-90 * DAY_MS - USE_NOTED_EVERY_MS);
 
-export const notSignedIn = () => new Refusal('notSignedIn', 'Sign in to go on.');
+const notSignedIn = () => new Refusal('notSignedIn', 'Sign in to go on.');
 
 export async function startSignIn(db: Database, accountId: string) {
   const token = newToken();

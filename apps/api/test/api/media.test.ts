@@ -80,6 +80,17 @@ test('20 MB and 50 megapixels are the most that is taken', async () => {
   expect(vast.body.error.message).toContain('“dog.jpg” is over 50 megapixels');
 });
 
+test('an interlaced picture that would not fit in memory is refused from its header', async () => {
+  const jpeg = await plainPicture()
+    .jpeg({ progressive: true, chromaSubsampling: '4:4:4' })
+    .toBuffer();
+  const frame = jpeg.indexOf('ffc2', 0, 'hex');
+  for (const heightThenWidth of [5, 7]) jpeg.writeUInt16BE(7_000, frame + heightThenWidth);
+  const { verdict, body } = await upload(uploadForm(jpeg));
+  expect(verdict).toBe('413 tooLarge');
+  expect(body.error.message).toContain('interlaced');
+});
+
 test('parts come in any order, and a repeat stores nothing twice', async () => {
   const id = randomUUID();
   const fileFirst = new FormData();
