@@ -6,7 +6,7 @@ import pLimit from 'p-limit';
 const ARGON2 = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 /** No 0, O, 1 or I: codes are read aloud and typed on phones. */
 const CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
-const CODE_LENGTH = 10;
+const CHARACTERS_PER_CODE = 10;
 
 const hashing = pLimit(2);
 
@@ -31,7 +31,7 @@ export const newToken = () => randomBytes(32).toString('base64url');
 
 /** A code to type, which the same secret always gives again. */
 export const codeFrom = (...secret: string[]) =>
-  [...sha256(secret).subarray(0, CODE_LENGTH)]
+  [...sha256(secret).subarray(0, CHARACTERS_PER_CODE)]
     .map((byte) => CODE_ALPHABET[byte % CODE_ALPHABET.length])
     .join('');
 
