@@ -11,6 +11,7 @@ import {
   markStepDone,
   medicalHistory,
   openDogNamed,
+  saveRecord,
   shownDay,
   timeline,
 } from '../support/medical.ts';
@@ -132,6 +133,27 @@ test('two phones that mark one step done leave one next step', async ({
     await backToDashboard(phone);
     await expectOnlyAlert(phone, 'amber', 'Injection 3', 'due tomorrow');
   }
+});
+
+test('a second, different plan is refused, and opens again with what was typed', async ({
+  page,
+  context,
+  admin,
+}) => {
+  const dog = await dogWithRecords(admin, biscuit, positive);
+  await signIn(page, admin);
+  await context.setOffline(true);
+  await button(page, 'Start treatment for Biscuit').click();
+  await saveRecord(page, { fill: { 'Dose (mg)': '200' } });
+  const [{ id: followsRecordId }] = await dog.records();
+  await admin.write('addRecord', { dogId: dog.dogId }, { ...injection1, followsRecordId });
+  await context.setOffline(false);
+
+  await button(page, /needs a look/).click();
+  await button(page, /^Edit/).click();
+  await expect(field(page, 'Dose (mg)')).toHaveValue('200');
+  await saveRecord(page, { choose: ['None of these'], fill: { 'Next due': '' } });
+  await expect.poll(dog.records).toMatchObject([{ doseMg: 200, nextDue: null }, {}, {}]);
 });
 
 test('the Dashboard counts the alerts and reminders that it leaves out, and opens them', async ({

@@ -1,4 +1,5 @@
 import { button, chip, field, heading, signIn } from '../support/app.ts';
+import { tabTo } from '../support/keyboard.ts';
 import {
   backToDashboard,
   daysFromNow,
@@ -128,11 +129,7 @@ test('a retest that waits for its result keeps the dog on the Dashboard', async 
 
 test('a test, its plan and a step are recorded by keyboard alone', async ({ page, admin }) => {
   async function press(target, key = 'Enter') {
-    await expect(target).toBeVisible();
-    for (let stops = 0; !(await target.evaluate((it) => it.matches(':focus'))); stops++) {
-      expect(stops).toBeLessThan(80);
-      await page.keyboard.press('Tab');
-    }
+    await tabTo(page, target);
     await page.keyboard.press(key);
   }
   const dog = await dogWithRecords(admin, biscuit);

@@ -6,6 +6,7 @@ import { Chips } from '@/components/ui/Chips';
 import { Group } from '@/components/ui/Group';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { useIsWide } from '@/hooks/use-is-wide';
 import { t } from '@/lib/i18n';
 import { RecordRow } from './RecordRow';
 
@@ -19,6 +20,7 @@ export const RecordHistory = memo(function RecordHistory({
 }) {
   const [chosen, setChosen] = useState<RecordType | 'all'>('all');
   const [limit, setLimit] = useState(AT_FIRST);
+  const wide = useIsWide();
   const types = recordTypes.filter((type) => records.some((record) => record.type === type));
   // The last record of the chosen type may have been deleted.
   const filter = types.find((type) => type === chosen) ?? 'all';
@@ -31,7 +33,7 @@ export const RecordHistory = memo(function RecordHistory({
       <Group label={t('medical.history.title')}>
         {types.length > 1 && (
           <Chips
-            scrolls
+            scrolls={!wide}
             label={t('medical.history.filter')}
             value={filter}
             onChange={setChosen}

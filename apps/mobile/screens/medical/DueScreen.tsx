@@ -2,10 +2,10 @@ import type { ComponentType } from 'react';
 import { AlertCard } from '@/components/medical/due/AlertCard';
 import { CareRow } from '@/components/medical/due/CareRow';
 import { UnscheduledRow } from '@/components/medical/due/UnscheduledRow';
+import { Absent } from '@/components/ui/Absent';
 import { ListPage } from '@/components/ui/ListPage';
 import { PageBar } from '@/components/ui/PageBar';
 import { Panel } from '@/components/ui/Panel';
-import { Signpost } from '@/components/ui/Signpost';
 import { useCareReminders, useHeartwormAlerts, useUnscheduledDogs } from '@/hooks/use-due-lists';
 import { t } from '@/lib/i18n';
 import type { DueList } from '@/lib/routes/medical-routes';
@@ -15,7 +15,7 @@ const pageOf = (list: DueList) => ({
   bar: <PageBar />,
   title: t(`medical.list.${list}`),
   empty: (
-    <Signpost
+    <Absent
       icon="check-circle-outline"
       title={t('medical.list.empty')}
       body={t('medical.list.emptyBody')}

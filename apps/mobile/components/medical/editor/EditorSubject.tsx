@@ -4,37 +4,29 @@ import { AppText } from '@/components/ui/AppText';
 import { useStack } from '@/hooks/use-go';
 import type { EditorProps } from '@/hooks/use-record-editor';
 import { useRescue } from '@/hooks/use-rescue';
-import { t } from '@/lib/i18n';
 import { dogFacts, dotted, spellWeight } from '@/lib/wording/dogs';
-import { careName, recordDay, recordTitle, spellDue } from '@/lib/wording/medical';
+import { careName, spellDue } from '@/lib/wording/medical';
 import { size, space } from '@/theme/tokens';
 import { DueActions } from '../due/DueActions';
 
-function subjectLine({ dog, job, setting: { today } }: EditorProps['editor']) {
-  const { purpose, start, earlier } = job;
-  if (purpose === 'nextStep') {
-    return dotted(
-      start.step && t(`medical.step.${start.step}`),
-      start.plan && t(`medical.plan.${start.plan}`),
-      !start.step && earlier && t('medical.editor.after', { title: recordTitle(earlier) }),
-    );
-  }
-  if (earlier?.nextDue) {
-    return dotted(
-      `${careName(earlier)} ${spellDue(earlier.nextDue, today)}`,
-      !earlier.dateUnknown && t('medical.editor.last', { day: recordDay(earlier) }),
-    );
-  }
-  return dotted(dogFacts(dog, today), spellWeight(dog.weightLb));
-}
-
 /** Whose record this is. A form opened from the Dashboard would not say otherwise. */
-export function EditorSubject({ editor }: EditorProps) {
-  const { dog, job } = editor;
+export function EditorSubject({ editor: { dog, job, setting } }: EditorProps) {
   const stack = useStack();
   const summary = useRescue(({ dogsById }) => dogsById.get(dog.id));
-  const line = subjectLine(editor);
-  const reminder = job.purpose === 'nextDose' && job.earlier;
+  const { purpose, earlier } = job;
+  const due =
+    purpose === 'nextDose' && earlier?.nextDue
+      ? {
+          dogId: dog.id,
+          dogName: dog.name,
+          recordId: earlier.id,
+          dueDate: earlier.nextDue,
+          what: careName(earlier),
+        }
+      : null;
+  const line = due
+    ? dotted(due.what, spellDue(due.dueDate, setting.today))
+    : dotted(dogFacts(dog, setting.today), spellWeight(dog.weightLb));
   return (
     <View style={styles.subject}>
       <View style={styles.dog}>
@@ -48,19 +40,7 @@ export function EditorSubject({ editor }: EditorProps) {
           ) : null}
         </View>
       </View>
-      {reminder && reminder.nextDue && (
-        <DueActions
-          look="quiet"
-          due={{
-            dogId: dog.id,
-            dogName: dog.name,
-            recordId: reminder.id,
-            dueDate: reminder.nextDue,
-            what: careName(reminder),
-          }}
-          onSettled={() => stack.goBack()}
-        />
-      )}
+      {due && <DueActions look="quiet" due={due} onSettled={() => stack.goBack()} />}
     </View>
   );
 }

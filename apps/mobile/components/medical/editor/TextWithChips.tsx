@@ -1,10 +1,11 @@
 import { productKey } from '@dogear/domain';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { Chips } from '@/components/ui/Chips';
 import { FormText } from '@/components/ui/FormFields';
 import type { EditorProps } from '@/hooks/use-record-editor';
 import { t } from '@/lib/i18n';
-import { WithShortcuts } from './WithShortcuts';
+import { space } from '@/theme/tokens';
 
 interface TextWithChipsProps extends EditorProps {
   name: 'name' | 'frequency';
@@ -30,16 +31,15 @@ function UsualValues({ editor: { control, change }, name, label, usual }: TextWi
 
 /** A text whose usual values are one tap. */
 export const TextWithChips = (props: TextWithChipsProps) => (
-  <WithShortcuts
-    field={
-      <FormText
-        control={props.editor.control}
-        name={props.name}
-        label={props.label}
-        keyboard="name"
-      />
-    }
-  >
+  <View style={styles.field}>
+    <FormText
+      control={props.editor.control}
+      name={props.name}
+      label={props.label}
+      keyboard="name"
+    />
     {props.usual.length > 0 && <UsualValues key={props.usual[0]} {...props} />}
-  </WithShortcuts>
+  </View>
 );
+
+const styles = StyleSheet.create({ field: { gap: space.xs } });

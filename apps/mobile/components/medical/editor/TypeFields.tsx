@@ -21,8 +21,12 @@ function ResultField({ editor: { control, change } }: EditorProps) {
         label={label}
         value={field.value}
         choices={resultAnswers.map((value) => ({ value, label: t(`medical.result.${value}`) }))}
-        // Each result gives the due date another meaning.
-        onChange={(result) => result !== field.value && change(() => ({ result, nextDue: null }))}
+        // A due date that was set for one result does not hold for another.
+        onChange={(result) =>
+          change((form) =>
+            form.result && form.result !== result ? { result, nextDue: null } : { result },
+          )
+        }
       />
     </Field>
   );
