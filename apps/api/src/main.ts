@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { Refusal } from '@dogear/domain';
 import { createProgram } from './cli/program.ts';
 import { causeOf, OperatorError } from './config/operator-error.ts';
 
@@ -12,8 +13,7 @@ process.umask(0o077);
 try {
   await createProgram(existsSync(join(webRoot, 'index.html')) ? webRoot : undefined).parseAsync();
 } catch (error) {
-  console.error(
-    error instanceof OperatorError ? error.message : `Dogear failed: ${causeOf(error)}`,
-  );
+  const isForeseen = error instanceof OperatorError || error instanceof Refusal;
+  console.error(isForeseen ? error.message : `Dogear failed: ${causeOf(error)}`);
   process.exit(1);
 }

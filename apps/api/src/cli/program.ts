@@ -4,6 +4,7 @@ import { readSettings, settingsHelp } from '../config/settings.ts';
 import { version } from '../config/version.ts';
 import { backUp } from './backup.ts';
 import { move } from './move.ts';
+import { showResetCode } from './reset-password.ts';
 import { restore, showBackups } from './restore.ts';
 import { serve } from './serve.ts';
 
@@ -41,6 +42,12 @@ export function createProgram(webRoot?: string): Command {
     .command('move')
     .description('copy what is in DATA_DIR to DATABASE_URL and MEDIA_BUCKET_URL')
     .action(() => move(settings()));
+
+  program
+    .command('reset-password')
+    .description('make a one-time code with which someone sets a new password')
+    .argument('<email>', "their account's email")
+    .action((email: string) => showResetCode(settings(), email));
 
   return program;
 }

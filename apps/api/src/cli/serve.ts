@@ -1,4 +1,5 @@
 import type { AddressInfo } from 'node:net';
+import { noop } from 'es-toolkit';
 import { buildApp } from '../app.ts';
 import { createDailyBackups } from '../backup/daily-backups.ts';
 import { upgradeDatabase } from '../backup/upgrade.ts';
@@ -46,7 +47,8 @@ export async function serve(settings: Settings, webRoot?: string): Promise<void>
     https,
     trustProxy: settings.behindTlsProxy && nearestProxy,
     requestsPerMinute: settings.requestsPerMinute,
-    logger: { level: settings.logLevel },
+    // A log that goes to a full disk loses lines, and must not end the server.
+    logger: { level: settings.logLevel, stream: process.stdout.on('error', noop) },
     backupStatus: dailyBackups.status,
     version,
   });

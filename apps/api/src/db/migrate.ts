@@ -1,9 +1,6 @@
 import { sql } from 'kysely';
-import { createFirstTables } from './migrations/001-first-tables.ts';
+import { migrations } from './migrations/index.ts';
 import { isPostgres, type Database } from './tables.ts';
-
-/** Append only: a database's version is how many of these it has had. */
-const migrations = [createFirstTables];
 
 export const latestDatabaseVersion = migrations.length;
 

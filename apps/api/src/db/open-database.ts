@@ -31,7 +31,12 @@ async function openEmbedded(dataDir: string): Promise<SqliteDatabase> {
     max: 200,
     memoMethod: (text) => sqlite.prepare(text),
   });
-  return { prepare: (text) => statements.memo(text), close: () => sqlite.close() };
+  // On a full disk SQLite rolls back by itself. A second rollback would fail, and hide the cause.
+  const isNeedless = (text: string) => text === 'rollback' && !sqlite.inTransaction;
+  return {
+    prepare: (text) => statements.memo(isNeedless(text) ? 'select 1' : text),
+    close: () => sqlite.close(),
+  };
 }
 
 async function openPool(connectionString: string) {
