@@ -8,7 +8,10 @@ const withOnlyNode = {
 };
 
 const withRealServices = {
-  include: ['test/operations/{backup,restore,formats,upgrade}.test.ts', 'test/operations/full/*.test.ts'],
+  include: [
+    'test/operations/{backup,restore,formats,upgrade}.test.ts',
+    'test/operations/full/*.test.ts',
+  ],
   globalSetup: [`${support}/build-server.ts`, `${support}/start-services.ts`],
   testTimeout: 600_000,
   maxWorkers: 2,

@@ -43,7 +43,9 @@ describe.each(setups)('on $name', ({ install }) => {
     const { site, before } = await stoppedForUpgrade();
     const store = site.backups();
     const lossy = { ...store, put: (key, bytes) => store.put(key, bytes.subarray(0, -1)) };
-    await expect(upgrade({ ...site.opened(), backups: lossy })).rejects.toThrow(/Nothing was upgraded.*read back/);
+    await expect(upgrade({ ...site.opened(), backups: lossy })).rejects.toThrow(
+      /Nothing was upgraded.*read back/,
+    );
     expect(await contentsOf(site)).toEqual(before);
     expect(await listBackups(store)).toHaveLength(1);
   });

@@ -20,10 +20,7 @@ export const ADDRESS = /Dogear is running at (https?:\/\/\S+)/;
 export const builtCommand = [process.execPath, join(checkout, 'dist/dogear.js')];
 
 /** The built `dogear` command on scratch data, as an operator runs it. */
-export function installation(
-  given = {},
-  command = builtCommand,
-) {
+export function installation(given = {}, command = builtCommand) {
   const home = scratchFolder();
   const env = {
     PATH: process.env.PATH,
