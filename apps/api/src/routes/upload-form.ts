@@ -30,7 +30,11 @@ export async function readUploadForm(request: FastifyRequest, caller: MemberCall
   if (Number(request.headers['content-length']) > limits.uploadBytes + FORM_OVERHEAD_BYTES) {
     throw tooHeavy();
   }
-  const { files, values } = await request.saveRequestFiles().catch(refuseForm);
+  const { files, values } = await request
+    .saveRequestFiles()
+    .catch(refuseForm)
+    // A form that failed part-way is still arriving, and its sender listens only once it is sent.
+    .finally(() => request.raw.resume());
   const fields = mapValues(values as Record<string, { value?: unknown }>, ({ value }) => value);
   await refuseOtherOwners(caller, fields);
 

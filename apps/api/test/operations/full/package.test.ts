@@ -14,7 +14,9 @@ const env = pickBy(
   process.env,
   (_, name) => !/^npm_(?!config_)|^npm_config_(local_|work)/.test(name),
 );
-const npm = (cwd, ...args) => runToEnd('npm', args, { cwd, env });
+// SQLite is compiled three times here, and optimising it would take minutes each time.
+const unoptimised = { CFLAGS: '-O0', CXXFLAGS: '-O0' };
+const npm = (cwd, ...args) => runToEnd('npm', args, { cwd, env: { ...env, ...unoptimised } });
 
 const installIn = (folder, source) => npm(folder, 'install', '--prefix', '.', '--no-audit', source);
 
@@ -39,7 +41,7 @@ async function expectToWork(folder) {
   expect(contents()).toEqual(before);
 }
 
-// One test, so that the two installs, which each compile SQLite, run side by side.
+// One test, so that the two long installs run side by side.
 test(
   'the package installs from its tarball and from git, and takes in a dog over HTTPS',
   { timeout: 20 * 60_000 },
