@@ -82,11 +82,13 @@ export async function openNewDog(page: Page, admin: Person, fields = {}) {
 /** Asks for the medical summary, and opens what went to the printer as a page of its own. */
 export async function printSummary(page: Page): Promise<Page> {
   await page.evaluate(() => {
-    function copyWhenPrinted({ target: frame }) {
-      frame.contentWindow?.addEventListener('beforeprint', () => (window.printed = frame.srcdoc));
-    }
     window.printed = undefined;
-    document.addEventListener('load', copyWhenPrinted, { capture: true });
+    document.addEventListener(
+      'load',
+      ({ target: frame }) =>
+        frame.contentWindow?.addEventListener('beforeprint', () => (window.printed = frame.srcdoc)),
+      { capture: true },
+    );
   });
   await button(page, 'Medical summary').last().click();
   const printed = await page.waitForFunction(() => window.printed);

@@ -2,6 +2,7 @@ import { photosOf, type Dog } from '@dogear/domain';
 import { lazy, Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WithDogFile } from '@/components/dogs/WithDogFile';
+import { DeletePictureButton } from '@/components/pictures/DeletePictureButton';
 import { PictureActions } from '@/components/pictures/PictureActions';
 import { Stepper } from '@/components/pictures/Stepper';
 import { UploadBadge } from '@/components/pictures/UploadBadge';
@@ -46,8 +47,11 @@ function PicturePage({ dog, documentId }: { dog: Dog; documentId: string }) {
   const turnTo = (next: number) => stack.setParams({ documentId: (alike[next] ?? picture).id });
 
   return (
-    <PageFrame>
-      <PageBar title={t(`pictures.label.${picture.label}`)} />
+    <PageFrame hideSyncLine>
+      <PageBar
+        title={t(`pictures.label.${picture.label}`)}
+        actions={<DeletePictureButton picture={picture} />}
+      />
       <View style={styles.stage}>
         <Suspense fallback={<Spinner />}>
           <ZoomStage picture={picture} onSwipe={(step) => turnTo(index + step)}>

@@ -52,7 +52,7 @@ export function AddPictureDialog({ title, children, ...options }: AddPictureDial
             }
             icon={ICONS[origin]}
             label={t(`pictures.from.${origin}`)}
-            onPress={() => pick(origin)}
+            onPress={() => void pick(origin)}
           />
         ))}
         {denied.length > 0 && (

@@ -28,7 +28,7 @@ export function DocumentsSection({ file }: { file: DogFile }) {
   };
 
   return (
-    <Section title={t('pictures.documents.title')} action={add}>
+    <Section title={t('pictures.documents.title')} action={{ ...add, icon: 'plus' }}>
       {documents.length === 0 ? (
         <Panel>
           <AppText kind="detail" tone="muted">

@@ -32,7 +32,7 @@ export function PhotoGrid({ dogId, firstPhotoId, onMakeFirst }: PhotoGridProps) 
           key={photo.id}
           picture={photo}
           label={nameOf(photo)}
-          caption={position === 0 ? t('pictures.first') : undefined}
+          tag={position === 0 ? t('pictures.first') : undefined}
           onPress={() => setChosenId(photo.id)}
         />
       ))}

@@ -9,7 +9,7 @@ import { useStack } from '@/hooks/use-go';
 import { usePalette } from '@/hooks/use-palette';
 import { t } from '@/lib/i18n';
 import { isUpload, type DogPicture } from '@/lib/pictures/dog-pictures';
-import { space } from '@/theme/tokens';
+import { size, space } from '@/theme/tokens';
 import { LargePicture } from './LargePicture';
 import { Stepper } from './Stepper';
 import { UploadBadge } from './UploadBadge';
@@ -85,8 +85,10 @@ const styles = StyleSheet.create({
   fade: { bottom: 0, height: 72 },
   foot: {
     position: 'absolute',
-    left: space.lg,
-    right: space.lg,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.form,
+    paddingHorizontal: space.lg,
     bottom: space.lg,
     alignItems: 'flex-start',
     gap: space.sm,

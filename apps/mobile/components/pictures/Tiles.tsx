@@ -18,14 +18,16 @@ interface TileProps {
 interface PictureTileProps extends TileProps {
   picture: DogPicture;
   caption?: string;
+  /** A word or two over its upper corner. */
+  tag?: string;
 }
 
 export const TileGrid = ({ children }: { children: ReactNode }) => (
   <View style={styles.grid}>{children}</View>
 );
 
-export function PictureTile({ picture, label, caption, onPress }: PictureTileProps) {
-  const { fill: backgroundColor, hairline: borderColor } = usePalette();
+export function PictureTile({ picture, label, caption, tag, onPress }: PictureTileProps) {
+  const { fill: backgroundColor, hairline: borderColor, card } = usePalette();
   return (
     <View style={styles.cell}>
       <View>
@@ -36,6 +38,11 @@ export function PictureTile({ picture, label, caption, onPress }: PictureTilePro
         >
           <Glyph name="image-outline" size={28} />
           <PictureLayer place={thumbnailPlace(picture)} />
+          {tag ? (
+            <AppText kind="badge" style={[styles.tag, { backgroundColor: card }]}>
+              {tag}
+            </AppText>
+          ) : null}
         </Touchable>
         {isUpload(picture) && (
           <View style={styles.badge}>
@@ -73,10 +80,10 @@ export function AddTile({ label, alone, onPress }: TileProps & { alone: boolean 
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
-  cell: { width: '33.33%', minWidth: 108, maxWidth: 154, gap: space.xs, padding: space.xs },
+  cell: { width: '50%', maxWidth: 205, gap: space.xs, padding: space.xs },
   wholeRow: { width: '100%', maxWidth: '100%' },
   tile: {
-    aspectRatio: 1,
+    aspectRatio: 4 / 3,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
@@ -85,7 +92,16 @@ const styles = StyleSheet.create({
   },
   edged: { borderWidth: StyleSheet.hairlineWidth },
   banner: { aspectRatio: 3 },
+  tag: {
+    position: 'absolute',
+    top: space.xs,
+    left: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: corner.field,
+  },
   badge: {
+    alignItems: 'flex-start',
     position: 'absolute',
     left: space.xs,
     right: space.xs,

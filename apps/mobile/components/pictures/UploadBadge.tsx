@@ -25,14 +25,27 @@ export function UploadBadge({ upload: { id, failure } }: { upload: Upload }) {
         </AppText>
       </View>
       {failure ? (
-        <ActionButton compact look="plain" label={t('common.retry')} onPress={retry.run} />
+        <ActionButton
+          compact
+          look="plain"
+          label={t('common.retry')}
+          onPress={retry.run}
+          style={styles.retry}
+        />
       ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { maxWidth: '100%', borderRadius: corner.field },
+  badge: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    maxWidth: '100%',
+    borderRadius: corner.field,
+  },
+  retry: { flexGrow: 1, paddingHorizontal: space.sm },
   passive: { pointerEvents: 'none' },
   line: {
     flexDirection: 'row',

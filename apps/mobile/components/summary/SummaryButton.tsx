@@ -17,14 +17,14 @@ export function SummaryButton({ file }: { file: DogFile }) {
         icon={sharePage ? 'export-variant' : 'printer-outline'}
         label={t('summary.title')}
         busy={busy}
-        onPress={() => run(sharePage ?? printPage)}
+        onPress={() => void run(sharePage ?? printPage)}
         style={styles.main}
       />
       {sharePage && (
         <GlyphButton
           icon="printer-outline"
           label={t('summary.print')}
-          onPress={() => run(printPage)}
+          onPress={() => void run(printPage)}
         />
       )}
     </View>
