@@ -1,12 +1,14 @@
 import { openLocalRescue, type RescueEvent } from '@dogear/client';
 import { parseOrRefuse, Refusal, type Account, type DogearApi } from '@dogear/domain';
 import { attemptAsync } from 'es-toolkit/util';
+import { Platform } from 'react-native';
 import { queryClient } from '@/lib/api/query-client';
 import { serverAddressSchema } from '@/lib/api/server-address';
 import { device } from '@/lib/device/device';
 import { claimSoleUse } from '@/lib/device/sole-use';
 import { tokenVault } from '@/lib/device/token-vault';
 import { reportFailure } from '@/lib/feedback/failure';
+import { toastProblem } from '@/lib/feedback/toast';
 import { t } from '@/lib/i18n';
 import { clearPictureCache } from '@/lib/pictures/picture-cache';
 import { announce } from './announcements';
@@ -22,7 +24,7 @@ function onEvent(event: RescueEvent): void {
   else announce(event);
 }
 
-async function openCopy({ uid, displayName, rescueId, role }: Account, token: string) {
+async function openCopy({ uid, displayName, rescueId, role }: Account, token: string | null) {
   if (!rescueId || !role) return null;
   const member = { uid, displayName, rescueId, role };
   return openLocalRescue({ api: serverApi(token), member, device, onEvent });
@@ -38,6 +40,8 @@ async function wipe(rescue: Session['rescue']): Promise<void> {
   await rescue?.wipe();
   await clearPictureCache();
   queryClient.clear();
+  // Whoever enters next starts on the Dashboard, and not on the page that this rescue was left from.
+  if (Platform.OS === 'web') window.history.replaceState(null, '', '/app/');
 }
 
 function stepAside(): void {
@@ -104,15 +108,17 @@ export async function forgetRescue(): Promise<void> {
   useSession.setState({ account: outsider, rescue: null });
   await wipe(rescue);
   await remember({ account: outsider });
+  toastProblem(t('settings.leave.left'));
 }
 
 /** Wipes the device at once, signal or no signal. Warn of unsent work before calling it. */
 export async function signOut(): Promise<void> {
-  const { rescue } = session();
+  const { rescue, account } = session();
   // Offline the server cannot be told, and the forgotten token lapses there by itself.
   void attemptAsync(() => serverApi().call('logout', {}));
   useSession.setState({ token: null, account: null, rescue: null });
   await tokenVault.forget();
-  await wipe(rescue);
+  // While an account is being deleted, a refused pull may have closed the copy already.
+  await wipe(rescue ?? (account && (await openCopy(account, null))));
   await remember({ account: null });
 }
