@@ -1,6 +1,7 @@
-import { relationOf, stateNames, type Connection } from '@dogear/domain';
+import { blankContact, relationOf, stateNames, type Connection } from '@dogear/domain';
 import { useQuery } from '@tanstack/react-query';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { ContactButtons } from '@/components/contact/ContactButtons';
 import { Absent } from '@/components/ui/Absent';
 import { AppText } from '@/components/ui/AppText';
 import { FactRow } from '@/components/ui/FactRow';
@@ -47,7 +48,10 @@ function SharedDogs({ connection }: { connection: Connection }) {
     >
       <RowGroup>
         <FactRow label={t('account.rescue.state')} value={stateNames[state] ?? state} />
-        <FactRow label={t('account.rescue.contactEmail')} value={contactEmail} />
+        <View>
+          <FactRow label={t('account.rescue.contactEmail')} value={contactEmail} />
+          <ContactButtons contact={{ ...blankContact, name, email: contactEmail }} />
+        </View>
       </RowGroup>
       <AppText kind="groupLabel" tone="muted" heading={2} style={styles.label}>
         {t('network.partner.dogs')}

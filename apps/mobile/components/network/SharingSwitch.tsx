@@ -1,4 +1,5 @@
 import { isShownToPartners, type Dog, type DogFile } from '@dogear/domain';
+import { Platform, StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -28,6 +29,7 @@ export function SharingSwitch({ file: { dog } }: { file: DogFile }) {
           <Switch
             aria-label={label}
             hitSlop={space.md}
+            style={styles.switch}
             value={dog.sharedToNetwork}
             onValueChange={share.run}
           />
@@ -36,3 +38,6 @@ export function SharingSwitch({ file: { dog } }: { file: DogFile }) {
     </RowGroup>
   );
 }
+
+// A browser's is half the size of a phone's unless told.
+const styles = StyleSheet.create({ switch: Platform.select({ web: { height: 28 }, default: {} }) });

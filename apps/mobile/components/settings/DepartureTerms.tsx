@@ -34,6 +34,7 @@ export function DepartureTerms<Typed extends FieldValues, Read>(
     return (
       <Callout tone="warning" icon="alert" text={refusal.message}>
         <ActionButton
+          look="plain"
           compact
           label={t('settings.members.title')}
           onPress={() => stack.navigate('Members')}

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 
-/** A code, large enough to read out or to show across a table. */
+/** A code, large and in groups for reading out. Forms take it with or without the dashes. */
 export const ShownCode = ({ code }: { code: string }) => (
   <AppText kind="figure" centered selectable style={styles.code}>
-    {code}
+    {code.replace(/.{5}(?=.)/g, '$&-')}
   </AppText>
 );
 

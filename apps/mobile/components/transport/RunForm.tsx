@@ -1,4 +1,6 @@
 import type { Run } from '@dogear/domain';
+import { useRef } from 'react';
+import type { ScrollView } from 'react-native';
 import { FormDate, FormText } from '@/components/ui/FormFields';
 import { FormPage } from '@/components/ui/FormPage';
 import { Panel } from '@/components/ui/Panel';
@@ -11,9 +13,14 @@ import { RunDogsField } from './RunDogsField';
 export function RunForm({ run, params }: { run: Run | undefined; params: Routes['RunForm'] }) {
   const form = useRunForm(run, params);
   const { control, setFocus } = form;
+  const scrollRef = useRef<ScrollView>(null);
   return (
-    <FormPage form={form} title={t(run ? 'transport.form.edit' : 'transport.plan')}>
-      <RunDogsField control={control} />
+    <FormPage
+      form={form}
+      scrollRef={scrollRef}
+      title={t(run ? 'transport.form.edit' : 'transport.plan')}
+    >
+      <RunDogsField control={control} onRefused={() => scrollRef.current?.scrollTo({ y: 0 })} />
       <Panel>
         <FormText
           control={control}

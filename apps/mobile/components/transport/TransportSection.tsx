@@ -1,5 +1,6 @@
 import { isCounted, type DogFile } from '@dogear/domain';
 import { useShallow } from 'zustand/react/shallow';
+import { FewRows } from '@/components/ui/FewRows';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
@@ -25,8 +26,8 @@ export function TransportSection({ file: { dog } }: { file: DogFile }) {
   };
   return (
     <Section title={t('common.tabs.Transport')} action={isCounted(dog) ? plan : undefined}>
-      <RowGroup>
-        {nearestFirst(runs).map((run) => (
+      <FewRows items={nearestFirst(runs)}>
+        {(run) => (
           <ListRow
             key={run.id}
             icon="truck-outline"
@@ -34,7 +35,9 @@ export function TransportSection({ file: { dog } }: { file: DogFile }) {
             detail={dotted(t(`transport.status.${run.status}`), spellDay(run.date))}
             onPress={() => go.toRun(run.id)}
           />
-        ))}
+        )}
+      </FewRows>
+      <RowGroup>
         {runs.length === 0 && <ListRow tone="muted" title={t('transport.noneForDog')} />}
       </RowGroup>
     </Section>
