@@ -1,4 +1,5 @@
 import type { FosterHome } from '@dogear/domain';
+import { isEqual } from 'es-toolkit/predicate';
 import { memo } from 'react';
 import { Initial } from '@/components/ui/Initial';
 import { Pill } from '@/components/ui/Pill';
@@ -12,6 +13,7 @@ interface FosterCardProps {
   onOpen: (fosterId: string) => void;
 }
 
+/** Compared by value, since an edit to any dog makes every home anew. */
 export const FosterCard = memo(function FosterCard({ home, selected, onOpen }: FosterCardProps) {
   const count = home.dogs.length;
   return (
@@ -26,4 +28,4 @@ export const FosterCard = memo(function FosterCard({ home, selected, onOpen }: F
       onPress={() => onOpen(home.id)}
     />
   );
-});
+}, isEqual);

@@ -66,14 +66,16 @@ export function AdopterForm({ file, adopter, entryId }: AdopterFormProps) {
     },
   });
 
+  // A new applicant is on file while the form slides away, and must not meet themselves there.
+  const onFile = file.adopters.some(({ id }) => id === adopterId);
   return (
     <FormProvider {...form}>
       <FormPage
         form={form}
         title={t(opened ? 'placement.form.edit' : 'placement.form.new', { dog })}
       >
-        {!opened && <NewAdopterLead file={file} adopterId={adopterId} />}
-        <ContactFields isNew={!opened} recognition={!opened && <KnownApplicant />}>
+        {!onFile && <NewAdopterLead file={file} />}
+        <ContactFields isNew={!opened} recognition={!onFile && <KnownApplicant />}>
           <FormDate
             control={form.control}
             name="applicationDate"

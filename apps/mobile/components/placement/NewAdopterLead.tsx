@@ -14,11 +14,10 @@ function consequenceOf(file: DogFile): string | undefined {
 }
 
 /** Above a new adopter's fields: what saving will do to anyone else, and the foster's shortcut. */
-export function NewAdopterLead({ file, adopterId }: { file: DogFile; adopterId: string }) {
+export function NewAdopterLead({ file }: { file: DogFile }) {
   const { setValue } = useFormContext<Contact>();
   const foster = useFoster(file.dog.fosterId);
-  // Once saved, this person is the dog's applicant while the form is still sliding away.
-  const consequence = file.dog.adopterId !== adopterId && consequenceOf(file);
+  const consequence = consequenceOf(file);
 
   function fillFrom(contact: Contact) {
     for (const field of personalDetails) {

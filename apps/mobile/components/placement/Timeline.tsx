@@ -1,4 +1,4 @@
-import type { DogFile, HistoryReason } from '@dogear/domain';
+import { dayOfMove, type DogFile, type HistoryReason } from '@dogear/domain';
 import { FewRows } from '@/components/ui/FewRows';
 import type { GlyphName } from '@/components/ui/Glyph';
 import { t } from '@/lib/i18n';
@@ -44,7 +44,7 @@ export function Timeline({ file }: { file: DogFile }) {
             icon={icons[entry.reason]}
             title={spellMove(file, entry)}
             note={entry.note}
-            stamp={dotted(spellDay(entry.date), entry.by.displayName)}
+            stamp={dotted(spellDay(dayOfMove(file, entry)), entry.by.displayName)}
             status={entry.from === entry.to ? undefined : entry.to}
           />
         )

@@ -10,15 +10,15 @@ type Reachable = Pick<Contact, 'phone' | 'email'>;
 
 /** What carries over to a new application. Notes do not: they were about another dog. */
 export const personalDetails = ['name', 'phone', 'email', 'address'] as const;
-export type PersonalDetails = Pick<Contact, (typeof personalDetails)[number]>;
+type PersonalDetails = Pick<Contact, (typeof personalDetails)[number]>;
 
-/** What a person is recognised by. A number or an email that is still half typed gives nothing. */
-export function contactKeys({ phone, email }: Reachable): string[] {
+/** What a person is recognised by. */
+function contactKeys({ phone, email }: Reachable): string[] {
   const numbers = phoneNumbersIn(phone).map(({ dialable }) => phoneDigits(dialable));
   return email ? [...numbers, email] : numbers;
 }
 
-/** As `contactKeys`, for a form's fields as they stand. */
+/** As `contactKeys`, for a form's fields as they stand. A half-typed email gives nothing. */
 export const typedContactKeys = ({ phone, email }: Reachable) =>
   contactKeys({ phone, email: contactFields.email.safeParse(email).data ?? '' });
 

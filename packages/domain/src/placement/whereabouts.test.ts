@@ -1,7 +1,14 @@
 import { expect, test } from 'vitest';
 import { deskWithDog, minute } from '../../test/desk.ts';
+import { id } from '../../test/values.ts';
 import { addSpan, dayOf } from '../common/day.ts';
-import { fosteredSince, markedAdoptedOn, missingPerson, pastAdopters } from './whereabouts.ts';
+import {
+  dayOfMove,
+  fosteredSince,
+  markedAdoptedOn,
+  missingPerson,
+  pastAdopters,
+} from './whereabouts.ts';
 
 const returned = { status: 'Available', leavingAdopted: { reason: 'returned' } };
 
@@ -32,6 +39,15 @@ test('a return is a past adoption, and an ended application a past applicant', (
     adoptions: [{ name: 'Dana' }],
     applicants: [{ name: 'Omar' }, { name: 'Maria' }],
   });
+});
+
+test('a corrected application date moves the application in the story, and nothing else', () => {
+  const desk = deskWithDog();
+  desk.addApplicant('Maria');
+  desk.send('markAdopted', { adoptedDate: '2026-03-14' });
+  desk.send('updateAdopter', { applicationDate: '2026-03-01' }, { adopterId: id('Maria') });
+  const days = desk.file.history.map((entry) => dayOfMove(desk.file, entry));
+  expect(days).toEqual(['2026-03-01', '2026-03-14']);
 });
 
 test('a foster stay counts from the latest move, whatever the status did since', () => {
