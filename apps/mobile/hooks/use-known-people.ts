@@ -1,6 +1,5 @@
-import { indexApplicants, knownPeople } from '@dogear/domain';
+import { dogsAppliedFor, knownPeople, typedContactKeys } from '@dogear/domain';
 import { useQuery } from '@tanstack/react-query';
-import { once } from 'es-toolkit/function';
 import { useMemo } from 'react';
 import { useLocalRescue, useRescue } from './use-rescue';
 
@@ -8,14 +7,14 @@ import { useLocalRescue, useRescue } from './use-rescue';
 const FILES_READ = 12;
 
 /** The people behind a phone or an email. `unread` are further dogs whose files are not at hand. */
-export function useKnownPeople(keys: string[]) {
+export function useKnownPeople(phone: string, email: string) {
   const rescue = useLocalRescue();
   const dogs = useRescue((state) => state.dogs);
   const files = useRescue((state) => state.files);
   const fosters = useRescue((state) => state.fosters);
-  const index = useMemo(() => once(() => indexApplicants(dogs)), [dogs]);
+  const keys = useMemo(() => typedContactKeys({ phone, email }), [phone, email]);
+  const appliedFor = useMemo(() => dogsAppliedFor(dogs, keys), [dogs, keys]);
 
-  const appliedFor = keys.length > 0 ? index()(keys) : [];
   const dogIds = appliedFor.slice(0, FILES_READ).map(({ id }) => id);
   const { isPending } = useQuery({
     queryKey: ['files', dogIds],
@@ -24,7 +23,7 @@ export function useKnownPeople(keys: string[]) {
   });
   const read = appliedFor.flatMap(({ id }) => files.get(id) ?? []);
   return {
-    people: keys.length > 0 ? knownPeople(keys, read, fosters) : [],
+    people: knownPeople(keys, read, fosters),
     unread: isPending ? [] : appliedFor.filter(({ id }) => !files.has(id)),
   };
 }

@@ -1,4 +1,4 @@
-import { personalDetails, typedContactKeys, type Contact, type KnownPerson } from '@dogear/domain';
+import { personalDetails, type Contact, type KnownPerson } from '@dogear/domain';
 import { useDeferredValue } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -44,9 +44,7 @@ function Acquaintance({ details, isFoster, applications }: KnownPerson) {
 /** Says so when the form's phone or email is one that the rescue has seen before. */
 export function KnownApplicant() {
   const [phone, email] = useWatch<Contact, ['phone', 'email']>({ name: ['phone', 'email'] });
-  const { people, unread } = useKnownPeople(
-    typedContactKeys({ phone: useDeferredValue(phone), email: useDeferredValue(email) }),
-  );
+  const { people, unread } = useKnownPeople(useDeferredValue(phone), useDeferredValue(email));
   const [first, ...others] = unread;
   return (
     <>

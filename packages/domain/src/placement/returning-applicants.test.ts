@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { deskWithDog } from '../../test/desk.ts';
 import { blankContact } from '../common/contact.ts';
 import { phoneNumbersIn } from './phone-number.ts';
-import { indexApplicants, knownPeople, typedContactKeys } from './returning-applicants.ts';
+import { dogsAppliedFor, knownPeople, typedContactKeys } from './returning-applicants.ts';
 
 const keysOf = (phone: string, email = '') => typedContactKeys({ phone, email });
 
@@ -61,8 +61,8 @@ describe('someone who comes back', () => {
   const files = [biscuit.file, max.file];
 
   test('is found in the summaries, each dog once, and blanks match nobody', () => {
-    const dogsOf = indexApplicants([biscuit.summary, max.summary]);
-    const names = (keys: string[]) => dogsOf(keys).map(({ name }) => name);
+    const names = (keys: string[]) =>
+      dogsAppliedFor([biscuit.summary, max.summary], keys).map(({ name }) => name);
     expect(names(keysOf('512.555.0142', 'maria@example.org'))).toEqual(['Max', 'Biscuit']);
     expect(names(keysOf('', 'maria@example.org'))).toEqual(['Max']);
     expect(names(keysOf('737-555-0142'))).toEqual([]);
