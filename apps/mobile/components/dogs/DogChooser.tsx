@@ -4,10 +4,10 @@ import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DogAvatar } from '@/components/pictures/DogAvatar';
 import { AppDialog } from '@/components/ui/AppDialog';
-import { Glyph } from '@/components/ui/Glyph';
 import { ListRow } from '@/components/ui/ListRow';
 import { Rows } from '@/components/ui/RowGroup';
 import { SearchField } from '@/components/ui/SearchField';
+import { Tick } from '@/components/ui/Tick';
 import { useRescue } from '@/hooks/use-rescue';
 import { t } from '@/lib/i18n';
 import { dotted } from '@/lib/wording/dogs';
@@ -58,15 +58,7 @@ export function DogChooser({
         leading={<DogAvatar dog={dog} diameter={size.target} />}
         role={ticked ? 'checkbox' : 'button'}
         aria-checked={checked}
-        trailing={
-          ticked && (
-            <Glyph
-              name={checked ? 'check-circle' : 'circle-outline'}
-              tone={checked ? 'action' : 'muted'}
-              size={26}
-            />
-          )
-        }
+        trailing={ticked && <Tick checked={checked} />}
         onPress={() => (ticked ? setTicked(xor(ticked, [dog.id])) : choose([dog.id]))}
       />
     );

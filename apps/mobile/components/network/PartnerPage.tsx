@@ -20,12 +20,16 @@ import { EndConnectionButton } from './EndConnectionButton';
 import { PartnerDogCard } from './PartnerDogCard';
 import { ReadFailure } from './ReadFailure';
 
+// A tablet can stand open on this page long after a dog stops being shared.
+const RECHECK_MS = 30_000;
+
 function SharedDogs({ connection }: { connection: Connection }) {
   const { id: rescueId, name, state, contactEmail = '' } = connection.rescue;
   const isAdmin = useIsAdmin();
   const dogs = useQuery({
     ...useLiveRead('partnerDogs', rescueId),
     queryFn: () => callServer('listPartnerDogs', { rescueId }),
+    refetchInterval: RECHECK_MS,
   });
   const whyEmpty = {
     pending: <Spinner />,

@@ -2,9 +2,9 @@ import { dogIdsOnRun, type Run } from '@dogear/domain';
 import { compact, union, xor } from 'es-toolkit/array';
 import { useController, type Control } from 'react-hook-form';
 import { Field } from '@/components/ui/Field';
-import { Glyph } from '@/components/ui/Glyph';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { Tick } from '@/components/ui/Tick';
 import { useRelatedRescues, useRescueNamer } from '@/hooks/use-team';
 import { t } from '@/lib/i18n';
 import type { RunValues, TypedRun } from '@/lib/transport/run-form';
@@ -33,13 +33,7 @@ export function InvitedRescuesField({ control, run }: InvitedRescuesFieldProps) 
         aria-checked={checked}
         title={nameOf(rescueId)}
         detail={count > 0 ? t('transport.form.takesDogs', { count }) : null}
-        trailing={
-          <Glyph
-            name={checked ? 'check-circle' : 'circle-outline'}
-            tone={checked ? 'action' : 'muted'}
-            size={26}
-          />
-        }
+        trailing={<Tick checked={checked} />}
         onPress={() => field.onChange(xor(field.value, [rescueId]))}
       />
     );
@@ -51,7 +45,7 @@ export function InvitedRescuesField({ control, run }: InvitedRescuesFieldProps) 
       hint={t(offered.length > 0 ? 'transport.form.inviteHint' : 'transport.form.noPartners')}
       error={fieldState.error?.message}
     >
-      <RowGroup>{union(offered, field.value).map(rowFor)}</RowGroup>
+      <RowGroup>{offered.map(rowFor)}</RowGroup>
     </Field>
   );
 }

@@ -34,6 +34,7 @@ export function RunPage({ runId }: { runId: string }) {
   };
   return (
     <Page
+      mostlyText
       title={t('transport.run')}
       hideSyncLine={false}
       footer={part && footers[part]}

@@ -16,6 +16,8 @@ export interface PageProps {
   footer?: ReactNode;
   wide?: boolean;
   hideSyncLine?: boolean;
+  /** The content may hold no control, so a keyboard needs to stop on the page itself to scroll it. */
+  mostlyText?: boolean;
   scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
@@ -28,6 +30,7 @@ export function Page({
   footer,
   wide,
   hideSyncLine = Boolean(footer),
+  mostlyText,
   scrollRef,
   children,
 }: PageProps) {
@@ -35,7 +38,11 @@ export function Page({
   return (
     <PageFrame hideSyncLine={hideSyncLine}>
       {header === 'bar' && <PageBar title={title} actions={actions} closeLabel={closeLabel} />}
-      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        ref={scrollRef}
+        tabIndex={mostlyText ? 0 : undefined}
+        keyboardShouldPersistTaps="handled"
+      >
         <Column wide={wide} style={styles.content}>
           {header === 'large' && <LargeTitle title={title} actions={actions} />}
           {children}

@@ -39,8 +39,7 @@ export function runEdits(
   { dogIds, ...details }: RunValues,
 ): Edit[] {
   const body = pickBy(details, (value, field) => !isEqual(value, before[field]));
-  return [
-    { type: 'updateRun', runId, body },
+  const dogEdits = [
     ...boardingEdits(runId, difference(dogIds, before.dogIds)),
     ...difference(before.dogIds, dogIds).map((dogId): Edit => ({
       type: 'removeRunDog',
@@ -48,4 +47,6 @@ export function runEdits(
       dogId,
     })),
   ];
+  const onlyDogs = dogEdits.length > 0 && Object.keys(body).length === 0;
+  return onlyDogs ? dogEdits : [{ type: 'updateRun', runId, body }, ...dogEdits];
 }

@@ -8,7 +8,7 @@ import { t } from '@/lib/i18n';
 export function MembersScreen() {
   const members = useRescue(({ team }) => team?.members);
   return (
-    <Page title={t('settings.members.title')}>
+    <Page mostlyText title={t('settings.members.title')}>
       {members ? (
         <RowGroup
           label={t('settings.members.count', { count: members.length })}
