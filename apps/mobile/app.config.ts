@@ -5,6 +5,8 @@ import { version } from './package.json';
 const isRelease = process.env.APP_ENV !== 'development';
 const appId = isRelease ? 'app.dogear.rescue' : 'app.dogear.rescue.dev';
 
+const BUILD_NUMBER = 1;
+
 // Android allows AsyncStorage 6 MB unless told, which is about 900 dogs.
 const STORAGE_SIZE = { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '512' } as const;
 
@@ -19,11 +21,13 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: appId,
+    buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: appId,
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
