@@ -43,7 +43,7 @@ function FilePage({ file }: { file: DogFile }) {
               </AppText>
               {facts ? <AppText tone="muted">{facts}</AppText> : null}
             </View>
-            <NextDogOffer dogId={file.dog.id} />
+            <NextDogOffer dog={file.dog} />
             <StatusPicker file={file} onShowPlacement={scrollToTarget} />
             <DogFigures file={file} />
           </View>

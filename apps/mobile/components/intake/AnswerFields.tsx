@@ -10,10 +10,14 @@ import { spellDay } from '@/lib/wording/dates';
 import { shownError } from '@/stores/answer-sheet';
 import { RevealContext } from './SheetBody';
 
-interface AnswerTextProps extends Omit<TextFieldProps, 'value' | 'onChange' | 'error'> {
+export interface AnswerTextProps extends Omit<TextFieldProps, 'value' | 'onChange' | 'error'> {
   name: string;
   /** It takes a date, typed or picked. */
   dated?: boolean;
+  /** The answer that the return key leads to. */
+  next?: string;
+  /** What was typed has put something beneath the field that must be seen. */
+  moreBeneath?: boolean;
 }
 
 function spelled(answer: string): string {
@@ -22,7 +26,7 @@ function spelled(answer: string): string {
 }
 
 /** The field for one answer. A keystroke redraws that field alone. */
-export function AnswerText({ name, dated, ...field }: AnswerTextProps) {
+export function AnswerText({ name, dated, next, moreBeneath, ...field }: AnswerTextProps) {
   const sheet = useAnswerSheet();
   const value = useAnswer(name);
   const error = useSheet((state) => shownError(state, name));
@@ -36,6 +40,9 @@ export function AnswerText({ name, dated, ...field }: AnswerTextProps) {
     if (error) reveal?.(frame.current);
     sheet.focus(null);
   }, [error, reveal, sheet, wanted]);
+  useEffect(() => {
+    if (moreBeneath && sheet.store.getState().latest === name) reveal?.(frame.current);
+  }, [moreBeneath, name, reveal, sheet]);
 
   const Input = dated ? DateField : TextField;
   return (
@@ -46,6 +53,11 @@ export function AnswerText({ name, dated, ...field }: AnswerTextProps) {
         error={error}
         onChange={(text) => sheet.type(name, text)}
         onBlur={sheet.stopTyping}
+        {...(next && {
+          returnKeyType: 'next',
+          submitBehavior: 'submit',
+          onSubmit: () => sheet.focus(next),
+        })}
         {...field}
       />
     </View>

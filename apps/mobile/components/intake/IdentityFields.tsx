@@ -25,6 +25,7 @@ function AgeAnswer() {
     <AnswerText
       dated
       name="ageText"
+      next="weightLb"
       label={t('intake.identity.age')}
       placeholder=""
       hint={ageHint(answers, useToday())}
@@ -37,15 +38,16 @@ export function IdentityFields({ dogId }: { dogId: string }) {
     <Panel>
       <AnswerText
         name="name"
+        next="breed"
         label={t('dogs.field.name')}
         keyboard="name"
         hint={t('intake.identity.onlyName')}
       />
-      <LooksAnswer field="breed" />
+      <LooksAnswer field="breed" next="ageText" />
       <AnswerChips name="sex" label={t('dogs.field.sex')} choices={sexChoices} />
       <AgeAnswer />
-      <WeightAnswer />
-      <LooksAnswer field="color" />
+      <WeightAnswer next="color" />
+      <LooksAnswer field="color" next="microchip" />
       <MicrochipAnswer dogId={dogId} />
     </Panel>
   );

@@ -18,7 +18,6 @@ const knownSexes = sexChoices.filter(({ value }) => value !== 'unknown');
 export const LittermateRow = memo(function LittermateRow({ row }: { row: number }) {
   const sheet = useAnswerSheet();
   const number = row + 1;
-  const label = t('intake.litter.row', { number });
   const sexKey = littermateKey(row, 'sex');
   const sex = useAnswer(sexKey);
   const hasExtras = useSheet(({ answers }) =>
@@ -33,15 +32,13 @@ export const LittermateRow = memo(function LittermateRow({ row }: { row: number 
   }
 
   return (
-    <View role="group" aria-label={label} style={styles.row}>
+    <View role="group" aria-label={t('intake.litter.about', { number })} style={styles.row}>
       <AnswerText
         name={littermateKey(row, 'name')}
-        label={label}
+        label={t('intake.litter.row', { number })}
         placeholder={t('dogs.field.name')}
         keyboard="name"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmit={() => sheet.focus(littermateKey(row + 1, 'name'))}
+        next={littermateKey(row + 1, 'name')}
       />
       <View style={styles.line}>
         <Chips

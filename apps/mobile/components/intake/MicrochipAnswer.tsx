@@ -27,6 +27,7 @@ export function MicrochipAnswer({ name = 'microchip', dogId }: MicrochipAnswerPr
         name={name}
         label={t('dogs.field.microchip')}
         keyboard="figures"
+        moreBeneath={Boolean(holder)}
         hint={cleaned ? t('intake.identity.readAs', { value }) : t('intake.identity.chipHint')}
       />
       {holder && (

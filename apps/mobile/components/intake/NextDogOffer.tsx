@@ -1,4 +1,4 @@
-import { filledRows, litterDraftId } from '@dogear/domain';
+import { filledRows, litterDraftId, type Dog } from '@dogear/domain';
 import { StyleSheet, View } from 'react-native';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { ListRow } from '@/components/ui/ListRow';
@@ -10,14 +10,15 @@ import { t } from '@/lib/i18n';
 import { space } from '@/theme/tokens';
 
 /** Stays on a new dog's page until it is dismissed, through a restart too. */
-export function NextDogOffer({ dogId }: { dogId: string }) {
+export function NextDogOffer({ dog: { id: dogId, draft } }: { dog: Dog }) {
   const rescue = useLocalRescue();
   const stack = useStack();
   const go = useGo();
   const draftId = litterDraftId(dogId);
   const litter = useRescue(({ drafts }) => drafts.find(({ id }) => id === draftId));
   const dismiss = useAction(() => rescue.forgetDraft(draftId));
-  if (!litter) return null;
+  // A finish that the server refused makes the dog a draft again.
+  if (!litter || draft) return null;
 
   const rows = filledRows(litter.answers).length;
   const close = (

@@ -1,5 +1,5 @@
 import { knownValues, suggesterOf, type SuggestedField } from '@dogear/domain';
-import { useContext, useEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
 import { Rows } from '@/components/ui/RowGroup';
@@ -8,13 +8,9 @@ import { usePalette } from '@/hooks/use-palette';
 import { useRescue } from '@/hooks/use-rescue';
 import { t } from '@/lib/i18n';
 import { corner, space } from '@/theme/tokens';
-import { AnswerText } from './AnswerFields';
-import { RevealContext } from './SheetBody';
+import { AnswerText, type AnswerTextProps } from './AnswerFields';
 
-interface SuggestedAnswerProps {
-  name: string;
-  label: string;
-  hint?: string;
+interface SuggestedAnswerProps extends AnswerTextProps {
   values: readonly string[];
 }
 
@@ -29,19 +25,13 @@ export function SuggestedAnswer({ values, ...field }: SuggestedAnswerProps) {
   const suggestions = suggest(typed);
   const offering = suggestions.length > 0;
 
-  const frame = useRef<View>(null);
-  const reveal = useContext(RevealContext);
-  useEffect(() => {
-    if (offering && Keyboard.isVisible()) reveal?.(frame.current);
-  }, [offering, reveal]);
-
   function pick(value: string) {
     sheet.pick({ [name]: value });
     sheet.focus(name);
   }
   return (
-    <View ref={frame} collapsable={false}>
-      <AnswerText keyboard="name" {...field} />
+    <View>
+      <AnswerText keyboard="name" moreBeneath={offering && Keyboard.isVisible()} {...field} />
       {offering && (
         <View
           role="group"
@@ -60,10 +50,15 @@ export function SuggestedAnswer({ values, ...field }: SuggestedAnswerProps) {
 }
 
 /** Breed or color, with the rescue's own past values offered first. */
-export function LooksAnswer({ field, name = field }: { field: SuggestedField; name?: string }) {
+export function LooksAnswer({
+  field,
+  ...answer
+}: { field: SuggestedField } & Partial<AnswerTextProps>) {
   const dogs = useRescue((state) => state.dogs);
   const values = useMemo(() => knownValues(field, dogs), [field, dogs]);
-  return <SuggestedAnswer name={name} label={t(`dogs.field.${field}`)} values={values} />;
+  return (
+    <SuggestedAnswer name={field} label={t(`dogs.field.${field}`)} values={values} {...answer} />
+  );
 }
 
 const styles = StyleSheet.create({ list: { marginTop: space.xs, borderRadius: corner.field } });
