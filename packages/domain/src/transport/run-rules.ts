@@ -4,6 +4,7 @@ import { createdClocks, mergeFields } from '../common/last-write.ts';
 import { limits } from '../common/limits.ts';
 import { invalidFields, Refusal } from '../common/refusal.ts';
 import { givenFields, momentOf, type WriteContext } from '../common/write.ts';
+import { dogIdsOnRun } from './run-view.ts';
 import {
   isRunOver,
   nextRunStatuses,
@@ -23,8 +24,7 @@ export interface RunContext extends WriteContext {
   isPartner: (rescueId: string) => boolean;
 }
 
-const ownDogIds = (run: Run, { actor }: RunContext) =>
-  run.dogRefs.filter((ref) => ref.rescueId === actor.rescueId).map((ref) => ref.dogId);
+const ownDogIds = (run: Run, { actor }: RunContext) => dogIdsOnRun(run, actor.rescueId);
 
 /** Sets the actor's own dogs on a run, and leaves every other rescue's. */
 function withOwnDogs(run: Run, dogIds: string[], context: RunContext): Run {
