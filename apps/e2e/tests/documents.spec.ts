@@ -1,6 +1,6 @@
 import { button, chip, heading, section, text, visit } from '../support/app.ts';
 import { goOffline, goOnline } from '../support/offline.ts';
-import { addDocument, expectColor, openNewDog, photo } from '../support/pictures.ts';
+import { addDocument, attachPhoto, expectColor, openNewDog, photo } from '../support/pictures.ts';
 import { expect, test } from '../support/test.ts';
 
 const tile = (page, label) => button(section(page, 'Documents'), label);
@@ -102,4 +102,26 @@ test('a document never seen on this device says so offline, and loads once conne
   await expect(heading(second, 'This picture is not on this device')).toBeVisible();
   await goOnline(second);
   await expectColor(second.getByRole('img', { name: 'Certificate' }), 'blue');
+});
+
+test('a record keeps the photo attached last, and the one removed before saving is gone', async ({
+  page,
+  admin,
+}) => {
+  const { id: dogId } = await openNewDog(page, admin);
+  await button(page, 'Add record').click();
+  await chip(page, 'Rabies').click();
+  await attachPhoto(page, await photo('red'));
+  await button(page, 'Remove photo').click();
+  await attachPhoto(page, await photo('green'));
+  await button(page, 'Open the attached photo').click();
+  await expectColor(page.getByRole('img', { name: 'Vaccine label' }), 'green');
+  await button(page, 'Back').click();
+  await button(page, 'Save').click();
+
+  await expect(async () => {
+    const { records, documents } = await admin.api.call('getFile', { dogId });
+    expect(documents.map(({ id }) => id)).toEqual([records[0].documentId]);
+  }).toPass();
+  await expectColor(tile(page, 'Vaccine label'), 'green');
 });
