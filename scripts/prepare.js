@@ -1,8 +1,14 @@
-import { runScript } from './steps.js';
+import { installing, markDone, runScript } from './steps.js';
 
 // `prepare` is the one script that npm runs both for `npm pack` and for an install from git. It
 // also runs after a plain install, which needs no build; only then is this variable missing.
 if (process.env.npm_package_resolved) {
   await runScript('build-web');
   await runScript('build-server');
+} else if (
+  /^(ci|install)$/.test(process.env.npm_command) &&
+  process.env.NODE_ENV !== 'production'
+) {
+  // So that `npm start` does not repeat an install that was made by hand.
+  markDone(installing);
 }

@@ -44,16 +44,32 @@ function addToHash(hash, path) {
   }
 }
 
-/** Does `work` unless it has already been done for these `inputs`. */
-export async function step({ title, inputs, stamp }, work) {
+function fingerprintOf(inputs) {
   const hash = createHash('sha256').update(process.versions.modules);
   for (const input of inputs) addToHash(hash, input);
-  const fingerprint = hash.digest('hex');
-  const stampPath = join(root, stamp);
-  if (existsSync(stampPath) && readFileSync(stampPath, 'utf8') === fingerprint) return;
-
-  console.error(`▸ ${title}`);
-  await work();
-  mkdirSync(dirname(stampPath), { recursive: true });
-  writeFileSync(stampPath, fingerprint);
+  return hash.digest('hex');
 }
+
+export const isDone = ({ inputs, stamp }) =>
+  existsSync(join(root, stamp)) &&
+  readFileSync(join(root, stamp), 'utf8') === fingerprintOf(inputs);
+
+export function markDone({ inputs, stamp }, fingerprint = fingerprintOf(inputs)) {
+  mkdirSync(dirname(join(root, stamp)), { recursive: true });
+  writeFileSync(join(root, stamp), fingerprint);
+}
+
+/** Does `work` unless it has already been done for the same `inputs`. */
+export async function step(about, work) {
+  if (isDone(about)) return;
+  const fingerprint = fingerprintOf(about.inputs);
+  console.error(`▸ ${about.title}`);
+  await work();
+  markDone(about, fingerprint);
+}
+
+export const installing = {
+  title: 'Installing packages. The first time takes a few minutes.',
+  inputs: ['package-lock.json'],
+  stamp: 'node_modules/.dogear-installed',
+};

@@ -1,11 +1,13 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
+import { installing, isDone } from '../../../../scripts/steps.js';
 import { checkout } from './support/build-server.ts';
 import { ADDRESS, scratchFolder } from './support/installation.ts';
 import { launch } from './support/processes.ts';
 
 test.each(['SIGINT', 'SIGTERM'])('npm run api serves until npm is sent %s', async (signal) => {
+  expect(isDone(installing), 'Run `npm run setup` first, or this would reinstall').toBe(true);
   const cwd = scratchFolder();
   const env = { PATH: process.env.PATH, HOME: cwd, PORT: '0', DATA_DIR: 'here' };
   const npm = launch('npm', ['--prefix', checkout, '--no-update-notifier', 'run', 'api'], {
