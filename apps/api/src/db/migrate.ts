@@ -58,15 +58,12 @@ export async function applyMigrations(connection: Database, toVersion = latestDa
 export interface MigrateOptions {
   /** Awaited before a database that holds data is changed. It may query `db`. */
   beforeMigrating?: () => Promise<unknown>;
-  /** Stops at an earlier version, to take the rows of an earlier release's backup. */
-  toVersion?: number;
 }
 
 export async function migrate(db: Database, options: MigrateOptions = {}): Promise<void> {
-  const { beforeMigrating, toVersion = latestDatabaseVersion } = options;
   const found = await readableVersionOf(db);
-  if (found >= toVersion) return;
-  if (found > 0) await beforeMigrating?.();
+  if (found === latestDatabaseVersion) return;
+  if (found > 0) await options.beforeMigrating?.();
 
-  await exclusively(db, (connection) => applyMigrations(connection, toVersion));
+  await exclusively(db, applyMigrations);
 }

@@ -76,24 +76,24 @@ export interface Tables {
 export type Database = Kysely<Tables>;
 export type TableName = keyof Tables;
 
-/** Each table's primary key. A table comes after those that it refers to. */
-export const primaryKeys: { [Name in TableName]: (keyof Tables[Name] & string)[] } = {
-  installation: ['id'],
-  rescues: ['id'],
-  accounts: ['id'],
-  signIns: ['id'],
-  receipts: ['accountId', 'id'],
-  connections: ['id'],
-  fosters: ['id'],
-  dogs: ['id'],
-  dogParts: ['id'],
-  mediaObjects: ['id'],
-  runs: ['id'],
-  runDogs: ['runId', 'dogId'],
-  changes: ['rescueId', 'kind', 'id'],
+/** A record, so that a table left out of it, and so out of backups, does not compile. */
+const everyTable: Record<TableName, true> = {
+  installation: true,
+  rescues: true,
+  accounts: true,
+  signIns: true,
+  receipts: true,
+  connections: true,
+  fosters: true,
+  dogs: true,
+  dogParts: true,
+  mediaObjects: true,
+  runs: true,
+  runDogs: true,
+  changes: true,
 };
 
-/** All tables of data, in dependency order. They are empty after the first migration. */
-export const tableNames = Object.keys(primaryKeys) as TableName[];
+/** All tables of data, each after those that it refers to. A new database has them empty. */
+export const tableNames = Object.keys(everyTable) as TableName[];
 
 export const isPostgres = (db: Database) => db.introspection instanceof PostgresIntrospector;
