@@ -78,3 +78,21 @@ test.each([
   expect(existsSync(join(site.env.HOME, folder, 'backups'))).toBe(true);
   expect(statSync(join(site.env.HOME, folder)).mode & 0o777).toBe(0o700);
 });
+
+test.each([
+  ['true', 401],
+  ['false', 429],
+])(
+  "BEHIND_TLS_PROXY=%s decides whether a proxy's word counts",
+  async (BEHIND_TLS_PROXY, another) => {
+    const { url } = await installation({ BEHIND_TLS_PROXY }).serve();
+    async function mistype(forwardedFor) {
+      const headers = { 'Content-Type': 'application/json', 'X-Forwarded-For': forwardedFor };
+      const body = JSON.stringify({ email: 'nobody@example.org', password: 'mistyped' });
+      return (await fetch(`${url}/auth/login`, { method: 'POST', headers, body })).status;
+    }
+    for (let count = 0; count < 10; count++) await mistype(`198.51.100.${count}, 192.0.2.1`);
+    expect(await mistype('198.51.100.99, 192.0.2.1')).toBe(429);
+    expect(await mistype('192.0.2.2')).toBe(another);
+  },
+);

@@ -9,21 +9,23 @@ test.each(setups)('50 kills during writes lose no acknowledged write on $name', 
   const site = await setup.install();
   let server = await site.serve();
   const admin = await newAdmin(site);
-  const acknowledged = [];
+  const acknowledged = { records: [], photos: [] };
 
   async function writeUntilCutOff(withPhotos) {
     for (;;) {
       const { id: dogId } = await admin.takeIn('Biscuit');
-      acknowledged.push(dogId);
-      acknowledged.push((await admin.addNote(dogId, randomUUID())).id);
-      if (withPhotos) acknowledged.push((await admin.upload(dogId)).id);
+      acknowledged.records.push(dogId);
+      acknowledged.records.push((await admin.addNote(dogId, randomUUID())).id);
+      if (withPhotos) acknowledged.photos.push((await admin.upload(dogId)).id);
     }
   }
 
   for (let kill = 0; kill < 50; kill++) {
-    const enough = acknowledged.length + 5 + kill;
-    const writers = Promise.allSettled([true, true, false, false].map(writeUntilCutOff));
-    await vi.waitUntil(() => acknowledged.length >= enough, { interval: 1, timeout: 60_000 });
+    // Every fifth kill comes just after a photo's answer, and the rest just after a record's.
+    const [answers, more] = kill % 5 ? [acknowledged.records, 4 + kill] : [acknowledged.photos, 1];
+    const enough = answers.length + more;
+    const writers = Promise.allSettled([true, false, false].map(writeUntilCutOff));
+    await vi.waitUntil(() => answers.length >= enough, { interval: 1, timeout: 60_000 });
     await server.stop('SIGKILL');
     for (const { reason } of await writers) expect(reason).toBeInstanceOf(Unreachable);
     server = await site.serve();
@@ -36,6 +38,10 @@ test.each(setups)('50 kills during writes lose no acknowledged write on $name', 
     ...file.documents,
   ]);
   const stored = new Set(parts.map(({ id }) => id));
-  expect(acknowledged.filter((id) => !stored.has(id))).toEqual([]);
+  expect(
+    Object.values(acknowledged)
+      .flat()
+      .filter((id) => !stored.has(id)),
+  ).toEqual([]);
   await expectEveryPhotoToOpen(admin, files);
 });
