@@ -8,11 +8,14 @@ export function daysInCare({ dog, history }: DogFile, today: Day): number {
   let since: Day | null = dog.intakeDate;
   let closed = false;
   const stayUntil = (day: Day) => (since ? Math.max(0, daysBetween(since, day)) : 0);
+  // A dog whose adoption was undone as a mistake never left.
+  const wasMistake = (position: number) =>
+    history.slice(position).find(({ to }) => to !== 'Adopted')?.reason === 'mistake';
 
-  for (const { reason, to, date } of history) {
+  for (const [position, { reason, to, date }] of history.entries()) {
     if (reason === 'reopened') closed = false;
     else closed ||= closureKinds.some((kind) => kind === reason);
-    const away = closed || to === 'Adopted';
+    const away = closed || (to === 'Adopted' && !wasMistake(position));
     if (away) total += stayUntil(date);
     since = away ? null : (since ?? date);
   }
