@@ -16,6 +16,7 @@ import {
   shownDay,
 } from '../support/medical.ts';
 import { newTeammate } from '../support/people.ts';
+import { attachPhoto, expectColor, photo } from '../support/pictures.ts';
 import { expect, test } from '../support/test.ts';
 
 const biscuit = { name: 'Biscuit' };
@@ -126,6 +127,21 @@ test("an edit keeps a teammate's change, and a record says who entered it", asyn
   await sam.write('updateRecord', { recordId }, { clinic: 'Oak Vets' });
   await saveRecord(page, { fill: { Notes: 'Two teeth out' } });
   await expect.poll(dog.records).toMatchObject([{ clinic: 'Oak Vets', notes: 'Two teeth out' }]);
+});
+
+test("a label's photo is attached, and opens from its record", async ({ page, admin }) => {
+  await dogWithRecords(admin, biscuit);
+  await signIn(page, admin);
+  await openDogNamed(page, 'Biscuit');
+  await glanceRow(page, 'Rabies').click();
+  await attachPhoto(page, await photo('green'));
+  await saveRecord(page);
+
+  await button(medicalHistory(page), /^Rabies.*Photo attached/).click();
+  const attached = button(page, /^Open the attached photo/);
+  await expectColor(attached, 'green');
+  await attached.click();
+  await expect(page).toHaveURL(/pictures/);
 });
 
 test('one form gives a vaccine to several dogs, each with its own due date', async ({

@@ -1,4 +1,5 @@
 import {
+  awaitsResult,
   CARE_NOTICE_DAYS,
   daysBetween,
   type Day,
@@ -34,10 +35,11 @@ export const recordDay = ({ date, dateUnknown }: Pick<MedicalRecord, 'date' | 'd
   dateUnknown ? t('medical.dateUnknown') : spellDay(date);
 
 /** What a record's reminder is for. */
-export const careName = (record: Titled) =>
-  record.type === 'surgery'
-    ? t('medical.recheck', { surgery: recordTitle(record) })
-    : recordTitle(record);
+export function careName(record: Pick<MedicalRecord, 'type' | 'name' | 'result'>): string {
+  if (awaitsResult(record)) return t('medical.testResult');
+  const title = recordTitle(record);
+  return record.type === 'surgery' ? t('medical.recheck', { surgery: title }) : title;
+}
 
 export const taskName = (task: HeartwormTask) => t(`medical.task.${task}`);
 

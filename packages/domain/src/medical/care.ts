@@ -1,14 +1,12 @@
 import { addSpan, type Day } from '../common/day.ts';
 import { compareText } from '../common/text.ts';
 import { isMicrofilariaTest, preventativeNamed, productKey, vaccineFamily } from './products.ts';
-import { openRecords, type MedicalRecord, type RecordType } from './record.ts';
+import { openRecords, type MedicalRecord } from './record.ts';
 
 export const CARE_NOTICE_DAYS = 14;
 
-export interface CareDue {
+export interface CareDue extends Pick<MedicalRecord, 'type' | 'name' | 'result'> {
   recordId: string;
-  type: RecordType;
-  name: string | null;
   dueDate: Day;
 }
 
@@ -61,7 +59,13 @@ export function careDuesOf(records: MedicalRecord[]): CareDue[] {
   const latest = new Set(latestBySeries(records).values());
   return openRecords(records)
     .filter((record) => latest.has(record))
-    .map(({ id, type, name, nextDue }) => ({ recordId: id, type, name, dueDate: nextDue }));
+    .map(({ id, type, name, result, nextDue }) => ({
+      recordId: id,
+      type,
+      name,
+      result,
+      dueDate: nextDue,
+    }));
 }
 
 export interface CareReminder extends CareDue {

@@ -19,6 +19,9 @@ export const isTreatmentRecord = ({ type }: Pick<MedicalRecord, 'type'>) =>
 export const isPositiveTest = ({ type, result }: MedicalRecord) =>
   type === 'hwTest' && result === 'positive';
 
+export const awaitsResult = ({ type, result }: Pick<MedicalRecord, 'type' | 'result'>) =>
+  type === 'hwTest' && result === null;
+
 /** A negative test that shows the adult worms gone, on a day that is known. */
 export const isClearingTest = ({ type, result, name, dateUnknown }: MedicalRecord) =>
   type === 'hwTest' && result === 'negative' && !dateUnknown && !isMicrofilariaTest(name);
@@ -55,5 +58,15 @@ export function heartwormDuesOf(records: MedicalRecord[]): HeartwormDue[] {
     : dues;
 }
 
+/** A dog that came mid-course may have no positive test on file, and is positive until retested. */
+const awaitsRetest = (records: MedicalRecord[]) =>
+  records.some(
+    (test) =>
+      test.step === 'retest' &&
+      awaitsResult(test) &&
+      !records.some((other) => other.date >= test.date && isClearingTest(other)),
+  );
+
 export const hasNothingScheduled = (records: MedicalRecord[]) =>
-  standingPositives(records).length > 0 && openSteps(records).length === 0;
+  (standingPositives(records).length > 0 || awaitsRetest(records)) &&
+  openSteps(records).length === 0;

@@ -14,9 +14,6 @@ export type RecordStart = Pick<MedicalRecord, 'type'> & Partial<MedicalRecord>;
 
 export const heartwormTypes: readonly RecordType[] = ['doxy', 'hwTreatment', 'hwTest'];
 
-export const awaitsResult = ({ type, result }: Pick<MedicalRecord, 'type' | 'result'>) =>
-  type === 'hwTest' && result === null;
-
 /** The record that "Done" fills in: a plan's next step, the next dose, or a surgery's recheck. */
 export function recordAfter(earlier: MedicalRecord): RecordStart {
   const { id: followsRecordId, type, name, plan } = earlier;
@@ -73,5 +70,5 @@ export function settles(record: MedicalRecord, earlier: MedicalRecord): boolean 
   if (record.type === 'hwTest' && isMonthlyCourse(earlier)) return isClearingTest(record);
   if (record.type !== earlier.type || isTreatmentRecord(earlier)) return true;
   const continued = seriesOf({ ...record, id: earlier.id });
-  return seriesOf(earlier).some((series) => continued.includes(series));
+  return seriesOf(earlier).every((series) => continued.includes(series));
 }

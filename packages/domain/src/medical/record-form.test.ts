@@ -122,7 +122,7 @@ describe('the next dose of a reminder', () => {
 
   it('leaves it standing when something else was given after all', () => {
     expect(dues({ type: 'vaccine', name: 'DHPP' }, { name: 'Rabies' })).toContain(id('first'));
-    expect(dues({ type: 'preventative', name: 'Heartgard' }, { name: 'NexGard' })).toContain(
+    expect(dues({ type: 'preventative', name: 'Simparica Trio' }, { name: 'NexGard' })).toContain(
       id('first'),
     );
   });

@@ -73,13 +73,19 @@ it('drops a typed dose when the step changes to another drug, and only then', ()
   expect(withPlan(injection, 'slowKill', [])).toMatchObject({ name: 'Moxidectin', doseMg: '' });
 });
 
-it('keeps a dog in sight while its retest waits for a result', () => {
-  expect(unscheduledDogs([desk.summary])).toEqual([]);
-  start('threeInjections', 'injection3');
-  done('2025-10-01', { result: 'waiting' });
-  expect(unscheduledDogs([desk.summary])).toHaveLength(1);
-  expect(desk.summary.careDues).toMatchObject([{ type: 'hwTest', dueDate: '2025-10-08' }]);
-});
+it.each(['with', 'without'])(
+  'keeps a dog %s a positive on file in sight while its retest waits',
+  (which) => {
+    if (which === 'without') desk.send('deleteRecord', {}, { recordId: id('positive') });
+    expect(unscheduledDogs([desk.summary])).toEqual([]);
+    start('threeInjections', 'injection3');
+    done('2025-10-01', { result: 'waiting' });
+    expect(unscheduledDogs([desk.summary])).toHaveLength(1);
+    expect(desk.summary.careDues).toMatchObject([{ type: 'hwTest', dueDate: '2025-10-08' }]);
+    openEditor(desk, '2025-10-01').save({ result: 'negative' });
+    expect(unscheduledDogs([desk.summary])).toEqual([]);
+  },
+);
 
 describe('a record added by hand', () => {
   beforeEach(() => void start('threeInjections', 'injection1'));

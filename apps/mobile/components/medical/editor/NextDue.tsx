@@ -34,11 +34,11 @@ function hintFor(form: RecordForm, shown: string) {
 }
 
 /** Shows the suggested due date, which follows the other fields, until the user sets their own. */
-export function NextDue({ editor: { form, control, setting, change } }: EditorProps) {
+export function NextDue({ editor: { getValues, control, setting, change } }: EditorProps) {
   useWatch({ control, name: DEPENDS_ON });
   const { field, fieldState } = useController({ control, name: 'nextDue' });
   const { ref, value, onChange } = field;
-  const values = form.getValues();
+  const values = getValues();
   if (!recordKinds[values.type].fields.includes('nextDue')) return null;
 
   const suggested = suggestedDueOf(values, setting);

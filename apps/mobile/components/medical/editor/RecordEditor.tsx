@@ -1,9 +1,9 @@
 import type { DogFile } from '@dogear/domain';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { FormPage } from '@/components/ui/FormPage';
 import { Panel } from '@/components/ui/Panel';
-import { useRecordEditor } from '@/hooks/use-record-editor';
+import { useRecordEditor, type EditorProps } from '@/hooks/use-record-editor';
 import { t } from '@/lib/i18n';
 import type { EditorJob } from '@/lib/medical/editor-job';
 import { AlsoGiveTo } from './AlsoGiveTo';
@@ -17,25 +17,10 @@ import { StepQuestion } from './StepQuestion';
 import { TypeFields } from './TypeFields';
 import { TypePicker } from './TypePicker';
 
-export function RecordEditor({ file, job }: { file: DogFile; job: EditorJob }) {
-  const editor = useRecordEditor(file, job);
-  const deletion = useDeleteRecord();
-  const { purpose, saved } = job;
-
-  // A refused text field takes the focus, and so comes into view. These choices, at the top, cannot.
-  const scrollRef = useRef<ScrollView>(null);
-  const { errors, submitCount } = editor.form.formState;
-  const unanswered = Boolean(errors.result ?? errors.followsRecordId);
-  useEffect(() => {
-    if (unanswered) scrollRef.current?.scrollTo({ y: 0 });
-  }, [unanswered, submitCount]);
-
+const RecordFields = memo(function RecordFields({ editor }: EditorProps) {
+  const { purpose, saved } = editor.job;
   return (
-    <FormPage
-      scrollRef={scrollRef}
-      title={t(`medical.editor.title.${purpose}`)}
-      form={{ ...editor.form, saving: editor.form.saving || deletion.busy }}
-    >
+    <>
       <EditorSubject editor={editor} />
       <Panel>
         {purpose === 'startPlan' && <PlanFields editor={editor} />}
@@ -48,6 +33,30 @@ export function RecordEditor({ file, job }: { file: DogFile; job: EditorJob }) {
       </Panel>
       {!saved && <AlsoGiveTo editor={editor} />}
       <PaperworkFields editor={editor} />
+    </>
+  );
+});
+
+export function RecordEditor({ file, job }: { file: DogFile; job: EditorJob }) {
+  const { form, editor } = useRecordEditor(file, job);
+  const deletion = useDeleteRecord();
+  const { purpose, saved } = job;
+
+  // A refused text field takes the focus, and so comes into view. These choices, at the top, cannot.
+  const scrollRef = useRef<ScrollView>(null);
+  const { errors, submitCount } = form.formState;
+  const unanswered = Boolean(errors.result ?? errors.followsRecordId);
+  useEffect(() => {
+    if (unanswered) scrollRef.current?.scrollTo({ y: 0 });
+  }, [unanswered, submitCount]);
+
+  return (
+    <FormPage
+      scrollRef={scrollRef}
+      title={t(`medical.editor.title.${purpose}`)}
+      form={{ ...form, saving: form.saving || deletion.busy }}
+    >
+      <RecordFields editor={editor} />
       {saved && <DeleteRecord record={saved} onDelete={deletion.run} />}
     </FormPage>
   );
