@@ -33,6 +33,15 @@ test('photos added offline show at once, wait through a reload, and upload in or
   await button(second, 'Next picture').click();
   await expect(button(second, 'Photo 3 of 3')).toBeInViewport({ ratio: 1 });
   await expectColor(button(second, 'Photo 3 of 3'), 'blue');
+
+  await button(second, 'Photo 3 of 3').click();
+  const fullScreen = second.getByRole('img', { name: 'Photo', exact: true });
+  await expectColor(fullScreen, 'blue');
+  await fullScreen.hover();
+  await second.mouse.down();
+  await second.mouse.move(360, 420, { steps: 5 });
+  await second.mouse.up();
+  await expectColor(fullScreen, 'green');
 });
 
 test('the photo made first leads everywhere, before it has uploaded and on a second device', async ({

@@ -19,6 +19,7 @@ interface ZoomStageProps {
 
 const MAX_SCALE = 8;
 const NUDGE = 80;
+const SWIPE = 60;
 const KEYS: Record<string, [factor: number, x?: number, y?: number]> = {
   '+': [2],
   '=': [2],
@@ -44,6 +45,12 @@ export function ZoomStage({ picture, onSwipe, children }: ZoomStageProps) {
     const [translateX, translateY] = [from.translateX * growth + x, from.translateY * growth + y];
     zoom.current?.setTransformState({ scale, translateX, translateY });
   }
+
+  // The library's own `onSwipe` runs on the UI thread, and takes only a flick.
+  function endDrag(across: number) {
+    const zoomedOut = zoom.current?.getState().scale === 1;
+    if (zoomedOut && Math.abs(across) > SWIPE) onSwipe(across < 0 ? 1 : -1);
+  }
   const keyboard = { onKeyDown: ({ key }: { key: string }) => KEYS[key] && move(...KEYS[key]) };
 
   return (
@@ -58,7 +65,7 @@ export function ZoomStage({ picture, onSwipe, children }: ZoomStageProps) {
           ref={zoom}
           extendGestures
           maxScale={MAX_SCALE}
-          onSwipe={(way) => (way === 'left' || way === 'right') && onSwipe(way === 'left' ? 1 : -1)}
+          onPanEnd={({ translationX }) => endDrag(translationX)}
         >
           <View
             accessible
