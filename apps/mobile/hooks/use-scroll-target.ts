@@ -6,10 +6,9 @@ export function useScrollTarget(clearance: number) {
   const scrollRef = useRef<ScrollView>(null);
   // ScrollView's `innerViewRef` is typed as never empty.
   const contentRef = useRef<View>(null) as RefObject<View>;
-  const targetRef = useRef<View>(null);
-  const scrollToTarget = () =>
-    targetRef.current?.measureLayout(contentRef.current, (_, top) =>
+  const scrollToTarget = (target: View | null) =>
+    target?.measureLayout(contentRef.current, (_, top) =>
       scrollRef.current?.scrollTo({ y: top - clearance }),
     );
-  return { scrollRef, contentRef, targetRef, scrollToTarget };
+  return { scrollRef, contentRef, scrollToTarget };
 }

@@ -44,6 +44,7 @@ export function Tabs() {
         headerShown: false,
         title: t(`common.tabs.${name}`),
         tabBarInactiveTintColor: palette.muted,
+        tabBarAllowFontScaling: false,
         tabBarStyle: { height: BAR_HEIGHT + bottom },
         tabBarIcon: ({ focused, color }) => (
           <Glyph name={icons[name][focused ? 1 : 0]} color={color} size={24} />

@@ -1,6 +1,7 @@
 import { heartwormAlerts, type DogSummary } from '@dogear/domain';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { alertLooks } from '@/components/medical/looks';
 import { DogAvatar } from '@/components/pictures/DogAvatar';
 import { Glyph } from '@/components/ui/Glyph';
 import { RowCard } from '@/components/ui/RowCard';
@@ -18,7 +19,6 @@ interface DogCardProps {
 export const DogCard = memo(function DogCard({ dog, selected, onOpen }: DogCardProps) {
   const today = useToday();
   const [alert] = heartwormAlerts([dog], today);
-  const overdue = alert?.level === 'overdue';
   return (
     <RowCard
       title={dog.name}
@@ -31,8 +31,8 @@ export const DogCard = memo(function DogCard({ dog, selected, onOpen }: DogCardP
           {alert && (
             <View role="img" aria-label={t(`dogs.alert.${alert.level}`)}>
               <Glyph
-                name={overdue ? 'alert' : 'clock-alert'}
-                tone={overdue ? 'danger' : 'warning'}
+                name={alertLooks[alert.level].icon}
+                tone={alertLooks[alert.level].tone}
                 size={20}
               />
             </View>

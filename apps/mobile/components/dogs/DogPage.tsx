@@ -1,7 +1,9 @@
 import type { DogFile } from '@dogear/domain';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NextDogOffer } from '@/components/intake/NextDogOffer';
+import { AlertBanner } from '@/components/medical/due/AlertBanner';
 import { MedicalSection } from '@/components/medical/MedicalSection';
 import { SharingSwitch } from '@/components/network/SharingSwitch';
 import { DocumentsSection } from '@/components/pictures/DocumentsSection';
@@ -11,14 +13,13 @@ import { StatusPicker } from '@/components/placement/StatusPicker';
 import { TransportSection } from '@/components/transport/TransportSection';
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Column';
-import { PageBar } from '@/components/ui/PageBar';
 import { PageFrame } from '@/components/ui/PageFrame';
 import { useScrollTarget } from '@/hooks/use-scroll-target';
 import { useToday } from '@/hooks/use-today';
 import { dogFacts } from '@/lib/wording/dogs';
 import { size, space } from '@/theme/tokens';
+import { DogBar } from './DogBar';
 import { DogFigures } from './DogFigures';
-import { DogMenu } from './DogMenu';
 import { ProfileSection } from './ProfileSection';
 import { WithDogFile } from './WithDogFile';
 
@@ -27,13 +28,20 @@ const BAR_HEIGHT = size.target + space.lg;
 function FilePage({ file }: { file: DogFile }) {
   const { top } = useSafeAreaInsets();
   const facts = dogFacts(file.dog, useToday());
-  const { scrollRef, contentRef, targetRef, scrollToTarget } = useScrollTarget(top + BAR_HEIGHT);
+  const { scrollRef, contentRef, scrollToTarget } = useScrollTarget(top + BAR_HEIGHT);
+  const medical = useRef<View>(null);
+  const placement = useRef<View>(null);
+  const [scrolled] = useState(() => new Animated.Value(0));
   return (
     <PageFrame underStatusBar>
-      <View style={[styles.overPhoto, { top }]}>
-        <PageBar actions={<DogMenu file={file} />} />
-      </View>
-      <ScrollView ref={scrollRef} innerViewRef={contentRef} keyboardShouldPersistTaps="handled">
+      <DogBar file={file} scrolled={scrolled} />
+      <ScrollView
+        ref={scrollRef}
+        innerViewRef={contentRef}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => scrolled.setValue(nativeEvent.contentOffset.y)}
+      >
         <PhotoCarousel file={file} />
         <Column style={styles.sections}>
           <View style={styles.head}>
@@ -43,14 +51,17 @@ function FilePage({ file }: { file: DogFile }) {
               </AppText>
               {facts ? <AppText tone="muted">{facts}</AppText> : null}
             </View>
+            <AlertBanner dogId={file.dog.id} onPress={() => scrollToTarget(medical.current)} />
             <NextDogOffer dog={file.dog} />
-            <StatusPicker file={file} onShowPlacement={scrollToTarget} />
+            <StatusPicker file={file} onShowPlacement={() => scrollToTarget(placement.current)} />
             <DogFigures file={file} />
           </View>
           <ProfileSection dog={file.dog} />
-          <MedicalSection file={file} />
+          <View ref={medical}>
+            <MedicalSection file={file} />
+          </View>
           <DocumentsSection file={file} />
-          <View ref={targetRef}>
+          <View ref={placement}>
             <PlacementSection file={file} />
           </View>
           <TransportSection file={file} />
@@ -68,7 +79,6 @@ export const DogPage = ({ dogId }: { dogId: string }) => (
 );
 
 const styles = StyleSheet.create({
-  overPhoto: { position: 'absolute', left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
   sections: { paddingBottom: space.xxl },
   head: { gap: space.md },
   naming: { gap: 2, paddingHorizontal: space.xs },

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { Page } from '@/components/ui/Page';
 import { Signpost, Spinner } from '@/components/ui/Signpost';
 import { useDogFile } from '@/hooks/use-dog-file';
-import { useRescue } from '@/hooks/use-rescue';
 import { t } from '@/lib/i18n';
 
 interface WithDogFileProps {
@@ -14,10 +13,9 @@ interface WithDogFileProps {
 /** A page about one dog, or why there is none: still loading, deleted, or not on this device. */
 export function WithDogFile({ dogId, children }: WithDogFileProps) {
   const { file, missing, retry } = useDogFile(dogId);
-  const name = useRescue(({ dogsById }) => dogsById.get(dogId)?.name);
   if (file) return children(file);
   return (
-    <Page title={name ?? t('common.tabs.Dogs')}>
+    <Page title={t('common.tabs.Dogs')}>
       {missing === 'loading' && <Spinner />}
       {missing === 'gone' && (
         <Signpost icon="dog" title={t('dogs.detail.gone')} body={t('dogs.detail.goneBody')} />

@@ -69,6 +69,12 @@ export function FosterDogs({ home }: { home: FosterHome<DogSummary> }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
-  dog: { flex: 1, paddingRight: 0 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingRight: space.xs,
+  },
+  dog: { flexGrow: 1, flexBasis: 190, paddingRight: 0 },
 });

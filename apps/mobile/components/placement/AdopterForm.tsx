@@ -11,6 +11,7 @@ import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { z } from 'zod';
 import { ContactFields } from '@/components/contact/ContactFields';
+import { DogLine } from '@/components/dogs/DogLine';
 import { FormDate } from '@/components/ui/FormFields';
 import { FormPage } from '@/components/ui/FormPage';
 import { useStack } from '@/hooks/use-go';
@@ -22,6 +23,7 @@ import { newId } from '@/lib/device/device';
 import { toastDone } from '@/lib/feedback/toast';
 import { t } from '@/lib/i18n';
 import { spellDay } from '@/lib/wording/dates';
+import { dogFacts } from '@/lib/wording/dogs';
 import { KnownApplicant } from './KnownApplicant';
 import { NewAdopterLead } from './NewAdopterLead';
 
@@ -36,7 +38,7 @@ export function AdopterForm({ file, adopter, entryId }: AdopterFormProps) {
   const rescue = useLocalRescue();
   const stack = useStack();
   const today = useToday();
-  const { id: dogId, name: dog } = file.dog;
+  const dogId = file.dog.id;
   // Changes count from what the form opened with, so a teammate's edit meanwhile is not sent back.
   const [opened] = useState(adopter);
   const refused = useRefusedCommand(entryId);
@@ -70,10 +72,8 @@ export function AdopterForm({ file, adopter, entryId }: AdopterFormProps) {
   const onFile = file.adopters.some(({ id }) => id === adopterId);
   return (
     <FormProvider {...form}>
-      <FormPage
-        form={form}
-        title={t(opened ? 'placement.form.edit' : 'placement.form.new', { dog })}
-      >
+      <FormPage form={form} title={t(opened ? 'placement.form.edit' : 'placement.form.new')}>
+        <DogLine dog={file.dog} detail={dogFacts(file.dog, today)} />
         {!onFile && <NewAdopterLead file={file} />}
         <ContactFields isNew={!opened} recognition={!onFile && <KnownApplicant />}>
           <FormDate

@@ -36,6 +36,8 @@ export function ToggleChip({ label, checked, role = 'checkbox', onPress }: Toggl
         <Chip
           compact
           accessibilityRole="none"
+          // Its label cannot wrap, and any larger the longest would be cut short on a small phone.
+          maxFontSizeMultiplier={1.5}
           style={[styles.chip, { backgroundColor: checked ? palette.action : palette.fill }]}
           textStyle={[styles.label, { color: checked ? palette.inverse : palette.text }]}
         >

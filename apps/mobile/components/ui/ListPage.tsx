@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '@/theme/tokens';
+import { size, space } from '@/theme/tokens';
 import { LargeTitle } from './PageBar';
 import { PageFrame } from './PageFrame';
 
@@ -55,7 +55,14 @@ export function ListPage<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xl },
+  content: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.form,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.xl,
+  },
   header: { gap: space.md, paddingBottom: space.md },
   gap: { height: space.sm },
 });

@@ -27,7 +27,11 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        style={[styles.input, { backgroundColor: palette.fill, color: palette.text }]}
+        style={[
+          styles.input,
+          value === '' && styles.empty,
+          { backgroundColor: palette.fill, color: palette.text },
+        ]}
       />
       <View style={styles.glass}>
         <Glyph name="magnify" />
@@ -56,6 +60,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: corner.field,
   },
+  empty: { paddingRight: space.sm },
   glass: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });

@@ -1,18 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { DogAvatar } from '@/components/pictures/DogAvatar';
-import { AppText } from '@/components/ui/AppText';
+import { DogLine } from '@/components/dogs/DogLine';
 import { useStack } from '@/hooks/use-go';
 import type { EditorProps } from '@/hooks/use-record-editor';
-import { useRescue } from '@/hooks/use-rescue';
 import { dogFacts, dotted, spellWeight } from '@/lib/wording/dogs';
 import { careName, spellDue } from '@/lib/wording/medical';
-import { size, space } from '@/theme/tokens';
+import { space } from '@/theme/tokens';
 import { DueActions } from '../due/DueActions';
 
 /** Whose record this is. A form opened from the Dashboard would not say otherwise. */
 export function EditorSubject({ editor: { dog, job, setting } }: EditorProps) {
   const stack = useStack();
-  const summary = useRescue(({ dogsById }) => dogsById.get(dog.id));
   const { purpose, earlier } = job;
   const due =
     purpose === 'nextDose' && earlier?.nextDue
@@ -29,17 +26,7 @@ export function EditorSubject({ editor: { dog, job, setting } }: EditorProps) {
     : dotted(dogFacts(dog, setting.today), spellWeight(dog.weightLb));
   return (
     <View style={styles.subject}>
-      <View style={styles.dog}>
-        {summary && <DogAvatar dog={summary} diameter={size.target} />}
-        <View style={styles.text}>
-          <AppText kind="strong">{dog.name}</AppText>
-          {line ? (
-            <AppText kind="detail" tone="muted">
-              {line}
-            </AppText>
-          ) : null}
-        </View>
-      </View>
+      <DogLine dog={dog} detail={line} />
       {due && <DueActions look="quiet" due={due} onSettled={() => stack.goBack()} />}
     </View>
   );
@@ -47,6 +34,4 @@ export function EditorSubject({ editor: { dog, job, setting } }: EditorProps) {
 
 const styles = StyleSheet.create({
   subject: { gap: space.md, marginBottom: -space.sm },
-  dog: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.xs },
-  text: { flex: 1 },
 });

@@ -33,6 +33,6 @@ export const SettledStep = ({ plan, step, onChange }: SettledStepProps) => (
 );
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  text: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  text: { flexGrow: 1, flexBasis: 150 },
 });
