@@ -37,6 +37,11 @@ export async function updateAccount(
   return numUpdatedRows > 0;
 }
 
+export async function endCoordinatorsResetCodes(scope: Scope): Promise<void> {
+  const coordinators = ownRows(scope, 'accounts').select('id').where('role', '=', 'coordinator');
+  await scope.db.updateTable('accounts').set(noResetCode).where('id', 'in', coordinators).execute();
+}
+
 /** False if the account is in a rescue. Its sign-ins and receipts go with it. */
 export async function deleteLoneAccount(db: Database, id: string): Promise<boolean> {
   const { numDeletedRows } = await db

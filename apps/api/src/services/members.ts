@@ -1,5 +1,11 @@
 import { keepAnAdmin, Refusal, type Member, type ParsedRequest } from '@dogear/domain';
-import { findAccount, membersOf, noResetCode, updateAccount } from '../db/accounts.ts';
+import {
+  endCoordinatorsResetCodes,
+  findAccount,
+  membersOf,
+  noResetCode,
+  updateAccount,
+} from '../db/accounts.ts';
 import { ownRowsById, type Scope } from '../db/scope.ts';
 import type { MemberCaller } from './caller.ts';
 import { unlessRepeat } from './idempotency.ts';
@@ -16,8 +22,14 @@ export async function requireTeammate(scope: Scope, uid: string): Promise<Member
   return { uid, rescueId: scope.rescueId, role: account.role, displayName: account.displayName };
 }
 
+/** An admin who steps down may hold codes that would let them back in as someone else. */
+async function endAdminPowers(write: Write, uid: string): Promise<void> {
+  if ((await requireTeammate(write, uid)).role === 'admin') await endCoordinatorsResetCodes(write);
+}
+
 /** A reset code ends with the membership, or an admin could enter the account wherever it goes. */
 export async function endMembership(write: Write, uid: string): Promise<void> {
+  await endAdminPowers(write, uid);
   await updateAccount(write.db, { id: uid }, { rescueId: null, role: null, ...noResetCode });
   await noteTeamChange(write);
 }
@@ -26,7 +38,10 @@ export const updateMember = ({ uid, body }: ParsedRequest<'updateMember'>, calle
   writeToRescue(caller, async (write) => {
     await unlessRepeat(write, async () => {
       await requireTeammate(write, uid);
-      if (body.role !== 'admin') keepAnAdmin(await membersOf(write), uid);
+      if (body.role !== 'admin') {
+        keepAnAdmin(await membersOf(write), uid);
+        await endAdminPowers(write, uid);
+      }
       await updateAccount(write.db, { id: uid }, { role: body.role, ...noResetCode });
       await noteTeamChange(write);
     });

@@ -92,3 +92,20 @@ test('a reset code ends after a day, and when its coordinator is promoted or rem
     expect(await reset(email, code)).toBe('400 wrongResetCode');
   }
 });
+
+test("an admin's reset codes end when that admin is demoted, is removed or leaves", async () => {
+  const admin = await foundRescue(server);
+  const endings = [
+    (other) => admin.must(`PATCH /members/${other.uid}`, { role: 'coordinator' }),
+    (other) => admin.must(`DELETE /members/${other.uid}`),
+    (other) => other.must('POST /rescue/leave', {}),
+  ];
+  const { uid, email } = await recruit(server, admin);
+  for (const end of endings) {
+    const other = await recruit(server, admin);
+    await admin.must(`PATCH /members/${other.uid}`, { role: 'admin' });
+    const { code } = await other.must(`POST /members/${uid}/reset-code`);
+    await end(other);
+    expect(await reset(email, code)).toBe('400 wrongResetCode');
+  }
+});
