@@ -15,6 +15,10 @@ export const dogFileSchema = z.object({
   adopters: z.array(adopterSchema),
   history: z.array(historyEntrySchema),
   deletedIds: z.array(z.string()).describe('Records and documents that no late write may revive.'),
+  deletedLinks: z
+    .record(z.string(), z.string())
+    .optional()
+    .describe('For a deleted record that followed another, the id of that other.'),
   mergedIds: z
     .record(z.string(), z.string())
     .describe('For a record that repeated one already here, the id of the one that was kept.'),

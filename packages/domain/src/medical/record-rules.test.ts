@@ -106,3 +106,16 @@ it('never revives a deleted record', () => {
   expect(refusalOf(() => desk.addRecord('doxy', doxy))?.code).toBe('deleted');
   expect(refusalOf(() => desk.send('updateRecord', { notes: 'x' }, onDoxy))?.code).toBe('deleted');
 });
+
+it('reopens nothing when a step arrives after the one before it was deleted', () => {
+  const step = (date, follows?) => ({
+    type: 'doxy',
+    date,
+    nextDue: date,
+    followsRecordId: follows && id(follows),
+  });
+  const desk = deskWithRecords({ first: step('2026-04-01'), second: step('2026-05-01', 'first') });
+  desk.send('deleteRecord', {}, { recordId: id('second') });
+  desk.addRecord('third', step(TODAY, 'second'), { by: ben });
+  expect(desk.alerts().map(({ recordId }) => recordId)).toEqual([id('third')]);
+});

@@ -29,9 +29,17 @@ type RecordPatch = z.output<typeof recordPatchSchema>;
 /** The id under which the file holds a record that may have been merged into another. */
 export const keptRecordId = (file: DogFile, id: string) => file.mergedIds[id] ?? id;
 
+/** A step that arrives after the one before it was deleted follows what that one followed. */
+function survivingStepId(file: DogFile, id: string): string {
+  const kept = keptRecordId(file, id);
+  const earlier = file.deletedLinks?.[kept];
+  return earlier ? survivingStepId(file, earlier) : kept;
+}
+
 function fieldsIn(file: DogFile, body: RecordPatch) {
   const fields = givenFields(body, recordFields);
-  if (fields.followsRecordId) fields.followsRecordId = keptRecordId(file, fields.followsRecordId);
+  if (fields.followsRecordId)
+    fields.followsRecordId = survivingStepId(file, fields.followsRecordId);
   return withoutDeletedLinks(file, fields);
 }
 
@@ -173,5 +181,8 @@ export function deleteRecord(file: DogFile, givenId: string): FileChange {
         ? { ...record, followsRecordId: gone.followsRecordId }
         : record,
     );
-  return { file: { ...file, records, deletedIds: [...file.deletedIds, gone.id] } };
+  const links = gone.followsRecordId && {
+    deletedLinks: { ...file.deletedLinks, [gone.id]: gone.followsRecordId },
+  };
+  return { file: { ...file, ...links, records, deletedIds: [...file.deletedIds, gone.id] } };
 }

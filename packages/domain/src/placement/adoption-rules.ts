@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { Day } from '../common/day.ts';
+import type { Day, Instant } from '../common/day.ts';
 import { invalidFields, Refusal } from '../common/refusal.ts';
 import type { WriteContext } from '../common/write.ts';
 import { findPart, type DogFile, type FileChange } from '../dogs/dog-file.ts';
@@ -10,6 +10,7 @@ import {
   logMove,
   lostPlacement,
   missedAdoption,
+  readMove,
   readOpenMove,
   type Move,
 } from './move.ts';
@@ -31,14 +32,23 @@ export function passOverApplicant(file: DogFile, day: Day): DogFile {
     : file;
 }
 
+/** The applicant whom an author could have meant at that moment, and never one who applied since. */
+function applicantIdAt(file: DogFile, at: Instant): string | null {
+  if ((currentAdopter(file)?.createdAt ?? at) <= at) return file.dog.adopterId;
+  const earlier = file.adopters.findLast(({ createdAt }) => createdAt <= at);
+  return earlier?.outcome === 'passedOver' ? earlier.id : null;
+}
+
 /** An adoption outranks placement edits made without seeing it, so it is never too late. */
 export function markAdopted(
   file: DogFile,
   body: z.output<typeof markAdoptedSchema>,
   context: WriteContext,
 ): FileChange {
-  const move = readOpenMove(file, body, context);
-  const { adopterId = file.dog.adopterId, note } = body;
+  const seen = readMove(file, body, context);
+  const closedUnseen = seen.unseen.some(({ reason }) => reason === file.dog.closed?.kind);
+  const move = closedUnseen ? seen : readOpenMove(file, body, context);
+  const { adopterId = applicantIdAt(file, move.at), note } = body;
   const adopter = adopterId ? findPart(file, file.adopters, adopterId, 'applicant') : null;
   const date = body.adoptedDate ?? move.day;
 

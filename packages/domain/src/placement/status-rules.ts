@@ -1,9 +1,17 @@
 import type { z } from 'zod';
+import { writtenSince } from '../common/last-write.ts';
 import { invalidFields } from '../common/refusal.ts';
 import type { WriteContext } from '../common/write.ts';
 import type { DogFile, FileChange } from '../dogs/dog-file.ts';
 import { leaveAdopted, markAdopted } from './adoption-rules.ts';
-import { confirmPlacement, logMove, lostPlacement, readMove, readOpenMove } from './move.ts';
+import {
+  confirmPlacement,
+  logMove,
+  lostPlacement,
+  PLACEMENT,
+  readMove,
+  readOpenMove,
+} from './move.ts';
 import type { closeFileSchema, plainMoveSchema, statusPickFields } from './placement-inputs.ts';
 
 type StatusPick = z.output<z.ZodObject<typeof statusPickFields>>;
@@ -30,7 +38,8 @@ function refuseSideDoors({ dog }: DogFile, pick: StatusPick): void {
 
 /** The status picker. It keeps the foster and the applicant, except that Adopted is "Mark adopted". */
 export function pickStatus(file: DogFile, pick: StatusPick, context: WriteContext): FileChange {
-  refuseSideDoors(file, pick);
+  // An older write may send back a foster or an adopter that has changed since.
+  if (!writtenSince(file.dog, PLACEMENT, null, pick.updatedAt)) refuseSideDoors(file, pick);
   const { status, statusNote: note } = pick;
   if (!status || (file.dog.closed && status === file.dog.status)) return { file };
   if (status === 'Adopted') return markAdopted(file, { ...pick, note }, context);

@@ -37,7 +37,7 @@ export function applyRunCommand(
     case 'joinRun':
       return { run: joinRun(run, context) };
     case 'addRunDog':
-      return { run: addRunDog(run, command.body.dogId, context) };
+      return { run: addRunDog(run, command.body, context) };
     case 'removeRunDog':
       return { run: removeRunDog(run, command.dogId, context) };
   }

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { ana, commandOf, contextOf } from '../../test/desk.ts';
+import { ana, commandOf, contextOf, minute } from '../../test/desk.ts';
 import { id, refusalOf } from '../../test/values.ts';
 import { applyRunCommand, type CommandType } from '../index.ts';
 import { rescuesOnRun, runAfterParting, runWithoutDeletedDog, type Run } from './run.ts';
@@ -93,4 +93,15 @@ describe('deleting a dog', () => {
     expect(runWithoutDeletedDog(plan(), id('Ace'), id('ours'))).toBeNull();
     expect(names(runWithoutDeletedDog(withoutAce, id('Cy'), id('partner')))).toEqual([]);
   });
+});
+
+it('keeps a dog that was added after an older edit of the whole list', () => {
+  const added = send('ours', plan(), 'addRunDog', { dogId: id('Bo'), updatedAt: minute(9) });
+  const late = send('ours', added, 'updateRun', { dogIds: [id('Ace')], updatedAt: minute(5) });
+  expect(names(late)).toEqual(['Ace', 'Bo']);
+});
+
+it('takes no new details once the run is over', () => {
+  const over = send('ours', shared, 'updateRun', { status: 'completed' });
+  expect(codeOf('ours', over, 'updateRun', { pickup: '12 Foster Lane' })).toBe('runFinished');
 });

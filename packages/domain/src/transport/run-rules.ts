@@ -1,6 +1,7 @@
 import { xor } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
 import type { z } from 'zod';
-import { createdClocks, mergeFields } from '../common/last-write.ts';
+import { createdClocks, mergeFields, stampField } from '../common/last-write.ts';
 import { limits } from '../common/limits.ts';
 import { invalidFields, Refusal } from '../common/refusal.ts';
 import { givenFields, momentOf, type WriteContext } from '../common/write.ts';
@@ -13,6 +14,7 @@ import {
   runWithPartners,
   type DogRef,
   type Run,
+  type runDogSchema,
   type runPatchSchema,
 } from './run.ts';
 
@@ -101,6 +103,8 @@ export function editRun(run: Run, body: RunPatch, context: RunContext) {
     momentOf(body, context).at,
   );
   const { dogIds, invitedRescueIds, ...details } = merged;
+  // A rescue that has since parted can still read a past run, so nothing new may be written there.
+  if (!isEqual(givenFields(details, runFields), givenFields(run, runFields))) refuseIfOver(run);
   const invited = withInvited({ ...run, ...details }, invitedRescueIds, context);
   return { run: { ...withOwnDogs(invited, dogIds, context), status }, lostFields };
 }
@@ -111,11 +115,18 @@ export function joinRun(run: Run, { actor }: RunContext): Run {
   return { ...run, participantRescueIds: [...run.participantRescueIds, actor.rescueId] };
 }
 
-export function addRunDog(run: Run, dogId: string, context: RunContext): Run {
+export function addRunDog(
+  run: Run,
+  { dogId, updatedAt }: z.output<typeof runDogSchema>,
+  context: RunContext,
+): Run {
   if (!run.participantRescueIds.includes(context.actor.rescueId)) {
     throw new Refusal('forbidden', 'Join this run before adding dogs to it.');
   }
-  return withOwnDogs(run, [...ownDogIds(run, context), dogId], context);
+  const grown = withOwnDogs(run, [...ownDogIds(run, context), dogId], context);
+  if (run.ownerRescueId !== context.actor.rescueId) return grown;
+  // Otherwise an older edit of the owner's whole list would take this dog off again.
+  return stampField(grown, 'dogIds', momentOf({ updatedAt: updatedAt ?? context.now }, context).at);
 }
 
 export function removeRunDog(run: Run, dogId: string, context: RunContext): Run {

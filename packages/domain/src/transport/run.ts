@@ -53,7 +53,10 @@ const runInputSchema = z
 
 export const newRunSchema = runInputSchema.extend({ id: idSchema.optional() });
 export const runPatchSchema = runInputSchema.extend({ status: choiceOf(runStatuses).optional() });
-export const runDogSchema = z.object({ dogId: idSchema });
+export const runDogSchema = z.object({
+  dogId: idSchema,
+  updatedAt: stampFields.updatedAt.optional(),
+});
 
 /** The rescues that can read a run. */
 export const rescuesOnRun = (run: Run) => [run.ownerRescueId, ...run.invitedRescueIds];
