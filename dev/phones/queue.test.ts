@@ -160,6 +160,29 @@ test('a mended edit takes the place of the refused one, before those that it hel
   expect(blake.state()).toMatchObject({ queue: [], notices: [] });
 });
 
+test('a refused move keeps no positive test from the team', async () => {
+  const { server, blake, dogId } = await refusedMove();
+  await blake.edit('addRecord', dogId, { type: 'hwTest', result: 'positive' });
+  await blake.sync();
+  expect(await server.call('listRecords', { dogId })).toMatchObject([{ result: 'positive' }]);
+  expect(blake.state().queue).toHaveLength(2);
+});
+
+test.each([
+  ['finishIntake', { name: 'Biscuit' }],
+  ['addRecord', { type: 'wormer' }],
+])('a medical record waits for a refused %s', async (type, body) => {
+  const { server, phones, dogId } = await teamWithDog();
+  const [avery] = phones;
+  avery.conditions.forbidden = true;
+  await avery.edit(type, dogId, body);
+  await avery.sync();
+  avery.conditions.forbidden = false;
+  await avery.edit('addRecord', dogId, { type: 'hwTest', result: 'positive' });
+  await avery.sync();
+  expect(await server.call('listRecords', { dogId })).toEqual([]);
+});
+
 test('Retry sends a refused edit again', async () => {
   const {
     phones: [avery],

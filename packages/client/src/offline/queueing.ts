@@ -1,4 +1,4 @@
-import { subjectOf, type Command } from '@dogear/domain';
+import { subjectOf, type Command, type CommandType } from '@dogear/domain';
 import { subjectOfEdit, toEntry, type Edit } from './edit.ts';
 import { loadFiles } from './load-files.ts';
 import type { Phone } from './phone.ts';
@@ -6,12 +6,27 @@ import { Projection } from './projection.ts';
 import { dogIdsIn, publish } from './publish.ts';
 import type { QueueEntry } from './state.ts';
 
+const MAKES_DOG_OR_RECORDS: CommandType[] = [
+  'createDog',
+  'finishIntake',
+  'addRecord',
+  'updateRecord',
+  'deleteRecord',
+];
+
+const bearsOnRecords = ({ command }: QueueEntry) => MAKES_DOG_OR_RECORDS.includes(command.type);
+
+/** Edits to one thing keep their order, but a medical record waits only for what it may build on. */
+export const holdsUp = (refused: QueueEntry, later: QueueEntry) =>
+  subjectOf(refused.command).id === subjectOf(later.command).id &&
+  (bearsOnRecords(refused) || !bearsOnRecords(later));
+
 /** The unsent entries that a refused one is holding up. */
 const heldBy = ({ queue, acknowledged }: Phone, refused: QueueEntry) =>
   queue
     .all()
     .filter(({ id, at }) => at > refused.at && !acknowledged.has(id))
-    .filter(({ command }) => subjectOf(command).id === subjectOf(refused.command).id);
+    .filter((entry) => holdsUp(refused, entry));
 
 function restamped({ stamp }: Phone, entry: QueueEntry): QueueEntry {
   const { command } = entry;

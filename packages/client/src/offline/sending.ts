@@ -1,8 +1,9 @@
-import { Refusal, subjectOf } from '@dogear/domain';
+import { Refusal } from '@dogear/domain';
 import { isDraftSave, takeBackDraftSave, unshareAnswers } from './drafts.ts';
 import { tell } from './notices.ts';
 import type { Phone } from './phone.ts';
 import { dogIdsIn, publish } from './publish.ts';
+import { holdsUp } from './queueing.ts';
 import type { QueueEntry } from './state.ts';
 
 /** A long queue is sent in batches with a pull after each, so that its count visibly falls. */
@@ -13,13 +14,13 @@ export const isFinalRefusal = (error: unknown): error is Refusal =>
   error instanceof Refusal &&
   !['notSignedIn', 'noRescue', 'tooFast', 'unavailable'].includes(error.code);
 
-/** A refused entry holds up later edits to the same thing, unless that thing is gone. */
 export function nextToSend({ queue, acknowledged }: Phone): QueueEntry | undefined {
-  const heldUp = new Set<string>();
-  return queue.all().find(({ id, command, refusal }) => {
-    const subject = subjectOf(command).id;
-    if (refusal && refusal.code !== 'deleted') heldUp.add(subject);
-    return !refusal && !acknowledged.has(id) && !heldUp.has(subject);
+  const refused: QueueEntry[] = [];
+  return queue.all().find((entry) => {
+    const { id, refusal } = entry;
+    // Nothing is gained by waiting on an edit to something that is gone.
+    if (refusal && refusal.code !== 'deleted') refused.push(entry);
+    return !refusal && !acknowledged.has(id) && !refused.some((earlier) => holdsUp(earlier, entry));
   });
 }
 
