@@ -107,3 +107,8 @@ test('storage from a newer release is refused and left untouched', async () => {
   await expect(phone.restart()).rejects.toThrow(NewerStorage);
   expect(phone.storage.items).toEqual(before);
 });
+
+test('saving no edits at all is no failure', async () => {
+  const { phone } = await phoneWithDogs({ inCare: 0, adopted: 0 });
+  await expect(phone.rescue.submit([])).resolves.toBeUndefined();
+});

@@ -12,6 +12,7 @@ export function memoryStorage(stored: Record<string, string> = {}) {
     keys: async () => [...disk.items.keys()],
     getMany: async (keys) => keys.map((key) => disk.items.get(key)),
     async setMany(entries) {
+      if (entries.length === 0) throw new Error('Expected array of key-value pairs');
       if (
         disk.capacity < Infinity &&
         disk.size(new Map([...disk.items, ...entries])) > disk.capacity

@@ -67,11 +67,16 @@ export async function openShelf(storage: DeviceStorage, owner: Owner): Promise<S
       (await whileOpen(() => storage.getMany(keys.map(full)))).map((text) =>
         text ? JSON.parse(text) : undefined,
       ),
-    write: (entries) =>
-      whileOpen(() =>
+    // A phone's storage takes an empty list for a mistake.
+    async write(entries) {
+      if (entries.length === 0) return;
+      await whileOpen(() =>
         storage.setMany(entries.map(([key, value]) => [full(key), JSON.stringify(value)])),
-      ),
-    remove: (keys) => whileOpen(() => storage.removeMany(keys.map(full))),
+      );
+    },
+    async remove(keys) {
+      if (keys.length > 0) await whileOpen(() => storage.removeMany(keys.map(full)));
+    },
     close() {
       closed = true;
       return inTurn(async () => {});
