@@ -8,7 +8,7 @@ import {
 } from '@dogear/domain';
 import { FileCache } from './file-cache.ts';
 import { ShardedMap } from './sharded-map.ts';
-import { readFolder, type Shelf, type ShelfEntry } from './shelf.ts';
+import { readFolder, type Shelf } from './shelf.ts';
 
 const CLOCK_DRIFT_WORTH_SAVING_MS = 2_000;
 
@@ -59,7 +59,7 @@ export async function openServerCopy(shelf: Shelf, keys: string[]) {
       return goneIds;
     },
 
-    /** Stores a received page. The cursor moves only with it, so a failure means pulling it again. */
+    /** Stores a received page. The cursor moves only after it, so a failure means pulling it again. */
     async save(page: SyncPage, goneIds: string[], clockOffsetMs: number): Promise<void> {
       const drift = Math.abs(clockOffsetMs - position.clockOffsetMs);
       const changed = collections.flatMap((collection) => collection.unsavedEntries());
@@ -69,10 +69,11 @@ export async function openServerCopy(shelf: Shelf, keys: string[]) {
       if (changed.length === 0 && !moved && drift < CLOCK_DRIFT_WORTH_SAVING_MS) return;
 
       const next: Position = { cursor: page.cursor, complete, clockOffsetMs };
-      const last: ShelfEntry = ['position', next];
       await files.forget(goneIds);
-      await files.writeMakingRoom([...changed, last], page.files);
+      await files.writeMakingRoom(changed, page.files);
       for (const collection of collections) collection.markSaved();
+      // By itself, because iOS goes on to a write's other keys when one of them fails.
+      await files.writeMakingRoom([['position', next]]);
       position = next;
     },
   };
