@@ -1,4 +1,5 @@
 import { isInCare, type DogFile, type DogSummary } from '@dogear/domain';
+import { compact } from 'es-toolkit/array';
 import type { Shelf, ShelfEntry } from './shelf.ts';
 
 const keyOf = (dogId: string) => `file/${dogId}`;
@@ -21,6 +22,11 @@ interface Summaries {
 export class FileCache {
   private readonly held = new Map<string, DogFile>();
   private readonly wanted = new Set<string>();
+  /** Pulled and not yet written, so storage holds an older one. */
+  private readonly unsaved = new Map<string, DogFile>();
+  /** The number of the pull that last removed each dog. */
+  private readonly removedBy = new Map<string, number>();
+  private pulls = 0;
   private tightness = 0;
 
   constructor(
@@ -34,29 +40,41 @@ export class FileCache {
 
   /** Brings files into memory, and keeps them current from then on. */
   async load(dogIds: string[]): Promise<void> {
+    for (const id of dogIds) {
+      this.wanted.add(id);
+      const pulled = this.unsaved.get(id);
+      if (pulled) this.held.set(id, pulled);
+    }
     const missing = dogIds.filter((id) => !this.held.has(id) && this.summaries.get(id));
-    for (const id of dogIds) this.wanted.add(id);
-    if (missing.length === 0) return;
-    for (const file of await this.shelf.read<DogFile>(missing.map(keyOf))) {
-      if (file) this.offer(file);
+    if (missing.length > 0) await this.offer(this.shelf.read<DogFile>(missing.map(keyOf)));
+  }
+
+  /** Takes the files of a read under way, but for those that a pull replaces or removes meanwhile. */
+  async offer(reading: Promise<(DogFile | undefined)[]>): Promise<void> {
+    const pullsBefore = this.pulls;
+    for (const file of compact(await reading)) {
+      const { id } = file.dog;
+      const removed = (this.removedBy.get(id) ?? 0) > pullsBefore;
+      if (!removed && !this.held.has(id)) this.held.set(id, file);
     }
   }
 
-  /** Takes a file unless a pull has brought a newer one meanwhile. */
-  offer(file: DogFile): void {
-    if (!this.held.has(file.dog.id)) this.held.set(file.dog.id, file);
-  }
-
   receive(files: DogFile[], goneIds: string[]): void {
-    for (const id of goneIds) this.held.delete(id);
+    this.pulls += 1;
+    for (const id of goneIds) {
+      this.held.delete(id);
+      this.unsaved.delete(id);
+      this.removedBy.set(id, this.pulls);
+    }
     for (const file of files) {
+      this.unsaved.set(file.dog.id, file);
       if (file.dog.draft) this.wanted.add(file.dog.id);
       if (this.wanted.has(file.dog.id)) this.held.set(file.dog.id, file);
     }
   }
 
-  async forget(dogIds: string[]): Promise<void> {
-    if (dogIds.length > 0) await this.shelf.remove(dogIds.map(keyOf));
+  forget(dogIds: string[]): Promise<void> {
+    return this.shelf.remove(dogIds.map(keyOf));
   }
 
   private keeps(dogId: string): boolean {
@@ -73,6 +91,7 @@ export class FileCache {
         ...kept.map((file): ShelfEntry => [keyOf(file.dog.id), file]),
         ...entries,
       ]);
+      for (const { dog } of files) this.unsaved.delete(dog.id);
     } catch (error) {
       if (!isStorageFull(error) || this.tightness >= KEEPING.length - 1) throw error;
       this.tightness += 1;

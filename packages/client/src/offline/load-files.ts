@@ -10,7 +10,7 @@ export async function loadFiles({ api, copy, store }: Phone, dogIds: string[]): 
 
   for (const dogId of dogIds.filter((id) => !copy.files.get(id) && mayBeOnServer(id))) {
     try {
-      copy.files.offer(await api.call('getFile', { dogId }));
+      await copy.files.offer(api.call('getFile', { dogId }).then((file) => [file]));
     } catch (error) {
       const isGone = error instanceof Refusal && ['notFound', 'deleted'].includes(error.code);
       if (!isGone) throw error;
