@@ -1,3 +1,4 @@
+import { changesIn } from '@dogear/client';
 import { useEffect, useState } from 'react';
 import { useShallow } from 'zustand/shallow';
 import { useRescue } from './use-rescue';
@@ -15,7 +16,7 @@ export function useSyncSummary() {
         reach,
         complete,
         attention,
-        waiting: queue.length - refused,
+        waiting: changesIn(queue).length - refused,
         photos: uploads.length - failed,
       };
     }),

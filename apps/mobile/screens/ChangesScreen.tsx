@@ -1,3 +1,4 @@
+import { changesIn } from '@dogear/client';
 import { partition } from 'es-toolkit/array';
 import { FailedUpload } from '@/components/changes/FailedUpload';
 import { LostChange } from '@/components/changes/LostChange';
@@ -20,7 +21,7 @@ const WAITING_SHOWN = 50;
 export function ChangesScreen({ navigation }: ScreenProps<'Changes'>) {
   const { queue, notices, uploads, reach } = useRescue((state) => state);
   const send = useAction(useLocalRescue().sync);
-  const [refused, waiting] = partition(queue, ({ refusal }) => Boolean(refusal));
+  const [refused, waiting] = partition(changesIn(queue), ({ refusal }) => Boolean(refusal));
   const [failed, pictures] = partition(uploads, ({ failure }) => Boolean(failure));
   const unshown = waiting.length - WAITING_SHOWN;
 

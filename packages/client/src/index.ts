@@ -1,6 +1,5 @@
 export * from './http/http-api.ts';
 export type { Reply } from './http/reply.ts';
-export { isDraftSave } from './offline/drafts.ts';
 export type { Edit } from './offline/edit.ts';
 export { isStorageFull } from './offline/file-cache.ts';
 export { openLocalRescue, type LocalRescue } from './offline/local-rescue.ts';
@@ -8,4 +7,5 @@ export type { Device } from './offline/phone.ts';
 export { NewerStorage, type DeviceStorage } from './offline/shelf.ts';
 export { draftStanding, listedDraftIds, shownDraft } from './offline/shown-draft.ts';
 export type * from './offline/state.ts';
+export { changesIn, unsentWork } from './offline/unsent.ts';
 export type { NewUpload } from './offline/uploads.ts';
