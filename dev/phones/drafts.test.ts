@@ -75,15 +75,15 @@ test('a correction that reaches the server after a teammate finished is kept', a
   expect([standingOn(mine), answersOn(mine).weightLb]).toEqual(['leftOver', '20']);
 });
 
-test('a positive test that an offline teammate finished without is kept', async () => {
-  const { mine, theirs, share, finish, syncAll, answersOn, standingOn } = await sharedDraft();
+test('a positive test that an offline teammate finished without reaches the file', async () => {
+  const { server, id, mine, theirs, share, finish, syncAll } = await sharedDraft();
   theirs.conditions.offline = true;
   await finish(theirs);
   await share(mine, { heartworm: 'positive' });
   await syncAll();
   theirs.conditions.offline = false;
   await syncAll();
-  expect([standingOn(mine), answersOn(mine).heartworm]).toEqual(['leftOver', 'positive']);
+  expect(await server.call('listRecords', { dogId: id })).toMatchObject([{ result: 'positive' }]);
 });
 
 test('a draft discarded elsewhere stays where more was typed, and can be finished there', async () => {

@@ -1,7 +1,9 @@
 import type { QueueEntry } from '@dogear/client';
-import { daySchema, subjectOf, type Command } from '@dogear/domain';
+import { daySchema, subjectOf, type Command, type RecordEntry } from '@dogear/domain';
 import { t } from '@/lib/i18n';
 import { spellDay } from '@/lib/wording/dates';
+import { dotted } from '@/lib/wording/dogs';
+import { recordDay, recordTitle } from '@/lib/wording/medical';
 
 type Change = Pick<QueueEntry, 'command' | 'subjectName'>;
 
@@ -20,13 +22,26 @@ function spellValue(field: string, value: unknown): string {
   return field in VALUE_WORDS ? t(`dogs.${VALUE_WORDS[field]}.${text}`, text) : text;
 }
 
+function spellRecord({ type, name = null, step = null, result, date, dateUnknown }: RecordEntry) {
+  return dotted(
+    recordTitle({ type, name, step }),
+    result && t(`medical.result.${result}`),
+    date && recordDay({ date, dateUnknown: Boolean(dateUnknown) }),
+  );
+}
+
 /** What the user typed into a change, as labelled lines, so that none of it is out of reach. */
 export function typedValuesOf(command: Command, onlyFields?: string[]): string[] {
   const body: object = ('body' in command && command.body) || {};
-  return Object.entries(body).flatMap(([field, value]) => {
+  const fields = Object.entries(body).flatMap(([field, value]) => {
     const label = t([`dogs.field.${field}`, `changes.field.${field}`], { defaultValue: '' });
     const text = spellValue(field, value);
     const shown = onlyFields ? onlyFields.includes(field) : text !== '';
     return label && shown ? [`${label}: ${text || t('changes.cleared')}`] : [];
   });
+  const records = (command.type === 'finishIntake' && command.body.records) || [];
+  const asked = records.filter(
+    (_, position) => onlyFields?.includes(`records.${position}`) ?? true,
+  );
+  return [...fields, ...asked.map(spellRecord)];
 }

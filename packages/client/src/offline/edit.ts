@@ -10,6 +10,7 @@ import {
 } from '@dogear/domain';
 import type { Phone } from './phone.ts';
 import type { Projection } from './projection.ts';
+import { seenDraftOf } from './shown-draft.ts';
 import type { QueueEntry } from './state.ts';
 
 type Unstamped<Request, Known extends string> = Request extends { body: infer Body }
@@ -59,6 +60,9 @@ export function toEntry(phone: Phone, projection: Projection, edit: Edit): Queue
     parseOrRefuse(schema, {
       id: MAKES_ITS_SUBJECT.includes(edit.type) ? subject.id : phone.device.newId(),
       ...(edit.type === 'placeDog' && { dogId: subject.id }),
+      ...(edit.type === 'finishIntake' && {
+        seenDraft: seenDraftOf(phone.store.getState(), subject.id),
+      }),
       ...('body' in edit && edit.body),
       updatedAt: at,
       today,

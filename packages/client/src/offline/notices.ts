@@ -1,4 +1,4 @@
-import type { SyncPage } from '@dogear/domain';
+import { overruledAnswers, type SyncPage } from '@dogear/domain';
 import type { Phone } from './phone.ts';
 import type { Notice } from './state.ts';
 
@@ -28,5 +28,19 @@ export function overridesIn({ copy, store }: Phone, page: SyncPage): Notice[] {
           ]
         : [],
     );
+  });
+}
+
+/** Answers typed on this phone, in whose place a teammate has just finished the intake with others. */
+export function overruledIn({ copy, drafts, today }: Phone, page: SyncPage): Notice[] {
+  return drafts.all().flatMap(({ id: dogId, at: updatedAt, answers }): Notice[] => {
+    const file = page.files.find(({ dog }) => dog.id === dogId && !dog.draft);
+    if (!file || copy.dogs.get(dogId)?.draft === false) return [];
+    const { values, lostFields } = overruledAnswers(file, answers, today());
+    if (lostFields.length === 0) return [];
+    const command = { type: 'finishIntake', dogId, body: { ...values, updatedAt } } as const;
+    return [
+      { id: dogId, at: page.now, subjectName: file.dog.name, kind: 'lost', command, lostFields },
+    ];
   });
 }

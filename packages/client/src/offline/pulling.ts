@@ -1,6 +1,6 @@
 import { Refusal, type SyncPage } from '@dogear/domain';
 import { dropSettledDrafts } from './drafts.ts';
-import { overridesIn, tell } from './notices.ts';
+import { overridesIn, overruledIn, tell } from './notices.ts';
 import type { Phone } from './phone.ts';
 import { dogIdsIn, publish } from './publish.ts';
 import { dropUploads } from './uploads.ts';
@@ -19,7 +19,7 @@ async function takePage(phone: Phone, page: SyncPage, arrived: Set<string>): Pro
   const { copy, queue, uploads, store } = phone;
   const clockOffsetMs = Date.parse(page.now) - phone.device.now().getTime();
   if (page.team) requireSameRescue(phone, page.team.rescue.id);
-  await tell(phone, overridesIn(phone, page));
+  await tell(phone, [...overridesIn(phone, page), ...overruledIn(phone, page)]);
 
   const settled = queue.all().filter(({ id }) => arrived.has(id));
   const goneIds = copy.receive(page);

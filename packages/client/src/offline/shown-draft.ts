@@ -1,4 +1,10 @@
-import { answersOfProfile, saysNothing, type RawAnswers } from '@dogear/domain';
+import {
+  answersOfProfile,
+  limits,
+  saysNothing,
+  type RawAnswers,
+  type SeenDraft,
+} from '@dogear/domain';
 import { union } from 'es-toolkit/array';
 import { pick, pickBy } from 'es-toolkit/object';
 import type { LocalDraft, RescueState } from './state.ts';
@@ -39,4 +45,13 @@ export function listedDraftIds(state: RescueState): string[] {
     own.map(({ id }) => id),
     shared.map(({ id }) => id),
   );
+}
+
+/** Goes with a finish, so that the server can tell which of the draft's answers this phone missed. */
+export function seenDraftOf(state: RescueState, id: string): SeenDraft {
+  const { answers } = shownDraft(state, id);
+  return {
+    answers: pickBy(answers, (answer) => answer.length <= limits.draftAnswerLength) as RawAnswers,
+    changed: state.drafts.find((draft) => draft.id === id)?.unshared ?? [],
+  };
 }

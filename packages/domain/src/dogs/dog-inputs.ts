@@ -5,7 +5,7 @@ import { idSchema } from '../common/ids.ts';
 import { limits } from '../common/limits.ts';
 import { choiceOf, plainText, requiredText } from '../common/text.ts';
 import { stampFields } from '../common/write.ts';
-import { intakeProgressSchema } from '../intake/progress.ts';
+import { intakeProgressSchema, seenDraftSchema } from '../intake/progress.ts';
 import { recordEntrySchema } from '../medical/record-inputs.ts';
 import { statusPickFields } from '../placement/placement-inputs.ts';
 import { ageTextSchema } from './age.ts';
@@ -67,5 +67,9 @@ export const finishIntakeSchema = profilePatchSchema.extend({
     .array(recordEntrySchema)
     .max(limits.recordsAtIntake, `An intake takes at most ${limits.recordsAtIntake} records.`)
     .optional(),
+  seenDraft: seenDraftSchema
+    .optional()
+    .describe('With this, answers that others saved to the draft meanwhile are kept.'),
   ...stampFields,
 });
+export type FinishBody = z.output<typeof finishIntakeSchema>;

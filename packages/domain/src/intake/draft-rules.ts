@@ -12,18 +12,13 @@ import {
 import { invalidFields, nestFaults } from '../common/refusal.ts';
 import { momentOf, type WriteContext } from '../common/write.ts';
 import type { DogFile, FileChange } from '../dogs/dog-file.ts';
-import {
-  missingDogName,
-  type dogPatchSchema,
-  type finishIntakeSchema,
-} from '../dogs/dog-inputs.ts';
+import { missingDogName, type dogPatchSchema, type FinishBody } from '../dogs/dog-inputs.ts';
 import type { Dog } from '../dogs/dog.ts';
 import { editProfile, profileIn } from '../dogs/profile-rules.ts';
 import type { RecordEntry } from '../medical/record-inputs.ts';
 import { addRecord } from '../medical/record-rules.ts';
 import { fitsInDraft, tooManyAnswers, type IntakeProgress } from './progress.ts';
-
-type FinishBody = z.output<typeof finishIntakeSchema>;
+import { secondAnswerId, staysBeside, withUnseenAnswers } from './unseen-answers.ts';
 
 function mergeProgress(draft: Dog, progress: IntakeProgress, at: Instant): Dog {
   let dog = draft;
@@ -51,12 +46,13 @@ export function saveDraft(
   return { file: { ...file, dog: body.intake ? mergeProgress(dog, body.intake, at) : dog } };
 }
 
-/** Two finishes that disagree about a test both count, so that no positive is dropped. */
+/** Two finishes that disagree about a test or a note both count, so that neither is dropped. */
 function intakeRecordId(file: DogFile, entry: RecordEntry, position: number): string {
   const id = entry.id ?? derivedId(file.dog.id, `record ${position}`);
   const held = file.records.find((record) => record.id === id);
-  const disputed = entry.result && held && held.result !== entry.result && !held.editedAt?.result;
-  return disputed ? derivedId(id, 'second result') : id;
+  if (!held || held.editedAt?.[entry.result ? 'result' : 'notes']) return id;
+  const disputed = entry.result ? held.result !== entry.result : staysBeside(entry, held);
+  return disputed ? secondAnswerId(id) : id;
 }
 
 const twinOf = ({ records }: DogFile, entry: RecordEntry) =>
@@ -103,8 +99,9 @@ function finishAgain(file: DogFile, body: FinishBody, context: WriteContext): Fi
   };
 }
 
-export function finishIntake(file: DogFile, body: FinishBody, context: WriteContext): FileChange {
-  if (!file.dog.draft) return finishAgain(file, body, context);
+export function finishIntake(file: DogFile, sent: FinishBody, context: WriteContext): FileChange {
+  if (!file.dog.draft) return finishAgain(file, sent, context);
+  const { body, lostFields } = withUnseenAnswers(file.dog, sent, context);
   const dog: Dog = {
     ...omit(file.dog, ['intake', 'editedAt']),
     ...profileIn(body, context, file.dog),
@@ -112,5 +109,5 @@ export function finishIntake(file: DogFile, body: FinishBody, context: WriteCont
     draft: false,
   };
   if (!dog.name) throw invalidFields({ name: missingDogName });
-  return { file: addIntakeRecords({ ...file, dog }, body, context) };
+  return { file: addIntakeRecords({ ...file, dog }, body, context), lostFields };
 }

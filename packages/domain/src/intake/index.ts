@@ -1,6 +1,7 @@
 export * from './answers.ts';
 export * from './draft-rules.ts';
 export * from './history-answers.ts';
+export * from './left-out.ts';
 export * from './littermates.ts';
 export * from './profile-answers.ts';
 export * from './progress.ts';

@@ -1,10 +1,7 @@
 import type { Day } from '../common/day.ts';
-import { isBlank, isUnwritten } from '../common/last-write.ts';
 import type { FieldErrors } from '../common/refusal.ts';
-import type { DogFile } from '../dogs/dog-file.ts';
 import type { ProfilePatch } from '../dogs/dog-inputs.ts';
 import type { RecordEntry } from '../medical/record-inputs.ts';
-import { keptRecordId } from '../medical/record-rules.ts';
 import { chosenFrom } from './answers.ts';
 import { answersOfHistory, readHistory } from './history-answers.ts';
 import { answersOfProfile, profileQuestions, readProfile } from './profile-answers.ts';
@@ -41,21 +38,3 @@ export const answersOfFinish = (
   dogId: string,
   { records = [], ...profile }: ProfilePatch & { records?: RecordEntry[] },
 ): RawAnswers => ({ ...answersOfProfile(profile), ...answersOfHistory(dogId, records) });
-
-/** Whether a draft knows something that the file of its finished dog does not. */
-export function addsToFile(file: DogFile, answers: RawAnswers, today: Day): boolean {
-  const { dog } = file;
-  const { profile, records } = readIntake(dog.id, answers, today);
-  const fillsField = (field: keyof ProfilePatch) =>
-    field !== 'firstPhotoId' &&
-    field !== 'ageText' &&
-    !isBlank(profile[field]) &&
-    isUnwritten(dog, field, dog[field]);
-  function isMissing({ id = '', result }: RecordEntry) {
-    const held = file.records.find((record) => record.id === keptRecordId(file, id));
-    return held ? result === 'positive' && held.result !== result : !file.deletedIds.includes(id);
-  }
-  return (
-    (Object.keys(profile) as (keyof ProfilePatch)[]).some(fillsField) || records.some(isMissing)
-  );
-}
