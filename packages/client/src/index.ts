@@ -1,5 +1,6 @@
 export * from './http/http-api.ts';
 export type { Reply } from './http/reply.ts';
+export { isDraftSave } from './offline/drafts.ts';
 export type { Edit } from './offline/edit.ts';
 export { isStorageFull } from './offline/file-cache.ts';
 export { openLocalRescue, type LocalRescue } from './offline/local-rescue.ts';
