@@ -1,14 +1,11 @@
-import { execFileSync } from 'node:child_process';
+import { chromiumOptions } from '@dogear/dev/chromium';
 import { defineConfig } from '@playwright/test';
 import { viewports } from './support/viewports.ts';
 
-const chromium =
-  process.env.CHROMIUM ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-
 export default defineConfig({
-  testDir: 'tests',
+  projects: ['tests', 'screenshots'].map((name) => ({ name, testDir: name })),
   fullyParallel: true,
-  workers: 2,
+  workers: '75%',
   forbidOnly: true,
   reporter: 'list',
   timeout: 180_000,
@@ -18,6 +15,6 @@ export default defineConfig({
     viewport: viewports.phone,
     actionTimeout: 25_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromium, args: ['--disable-gpu', '--disable-quic'] },
+    launchOptions: chromiumOptions(),
   },
 });

@@ -18,6 +18,12 @@ export const text = (within: Within, words: string | RegExp) =>
 
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
+export async function openDogNamed(page: Page, name: string) {
+  await openTab(page, 'Dogs');
+  await button(page, new RegExp(`^${name}\\s`)).click();
+  await expect(section(page, 'Placement')).toBeVisible();
+}
+
 /** Opens a screen by its address, as a reload does. */
 export const visit = (page: Page, path: string) =>
   page.goto(new URL(`/app/${path}`, page.url()).href);

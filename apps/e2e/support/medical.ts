@@ -56,13 +56,6 @@ export const expectNoAlerts = (page: Page) =>
 export const expectProblem = (input: Locator, message: string | RegExp) =>
   expect(input).toHaveAccessibleDescription(message);
 
-/** From any tab. */
-export async function openDogNamed(page: Page, name: string) {
-  await openTab(page, 'Dogs');
-  await button(page, new RegExp(`^${name}\\b`)).click();
-  await expect(section(page, 'Medical')).toBeVisible();
-}
-
 /** From a dog's page on a phone. */
 export async function backToDashboard(page: Page) {
   await button(page, 'Back').click();

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { button, openTab } from './app.ts';
 import { newRescue, type Person } from './people.ts';
 
-export const rescueIdOf = async (person: Person) => (await person.api.call('getRescue', {})).id;
+const rescueIdOf = async (person: Person) => (await person.api.call('getRescue', {})).id;
 
 /** Another rescue's admin. Tests share a server and its directory, so the name is made unique. */
 export async function newNeighbour(serverUrl: string, state = 'MN') {

@@ -1,13 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { openAsBlob } from 'node:fs';
-import { createHttpApi, replyOf } from '@dogear/client';
-
-async function sendFile({ url, headers, fields, localUri }) {
-  const body = new FormData();
-  for (const [name, value] of Object.entries<string>(fields)) body.append(name, value);
-  body.append('file', await openAsBlob(localUri), 'picture.jpg');
-  return replyOf(await fetch(url, { method: 'POST', headers, body }));
-}
+import { serverAt } from '@dogear/dev/sample';
 
 /** Someone signed in, with the API as they see it. `write` adds the stamp that every write needs. */
 export function personWith(
@@ -15,7 +7,7 @@ export function personWith(
   login: { email: string; password: string },
   token: string,
 ) {
-  const api = createHttpApi({ serverUrl, token: () => token, sendFile });
+  const api = serverAt(serverUrl).connect({ token: () => token });
   const write = (name, ids, body = {}) =>
     api.call(name, { ...ids, body: { updatedAt: new Date().toISOString(), ...body } });
   return {

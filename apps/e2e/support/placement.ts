@@ -1,16 +1,10 @@
 import { expect, type Page } from '@playwright/test';
-import { button, chip, field, openTab, section, signIn } from './app.ts';
+import { button, chip, field, openDogNamed, openTab, section, signIn } from './app.ts';
 import type { Person } from './people.ts';
-
-/** Starts on any tab. */
-export async function openListedDog(page: Page, name: string) {
-  await openTab(page, 'Dogs');
-  await page.getByRole('button', { name }).click();
-}
 
 export async function signInAtDog(page: Page, person: Person, name: string) {
   await signIn(page, person);
-  await openListedDog(page, name);
+  await openDogNamed(page, name);
 }
 
 // Unless it says otherwise, each step starts and ends on a dog's page.

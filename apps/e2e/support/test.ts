@@ -1,3 +1,4 @@
+import { startBuiltServer, type BuiltServer } from '@dogear/dev/built-server';
 import {
   test as base,
   expect,
@@ -7,7 +8,6 @@ import {
 } from '@playwright/test';
 import { signIn } from './app.ts';
 import { newRescue, type Person } from './people.ts';
-import { startServer } from './server.ts';
 
 // The browser's own note of a request that failed or was refused, which tests cause on purpose.
 const FAILED_REQUEST = /^Failed to load resource/;
@@ -39,11 +39,11 @@ interface Fixtures {
   anotherPhone: (person: Person, options?: BrowserContextOptions) => Promise<Page>;
 }
 
-export const test = base.extend<Fixtures, { server: Awaited<ReturnType<typeof startServer>> }>({
+export const test = base.extend<Fixtures, { server: BuiltServer }>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
-      const server = await startServer();
+      const server = await startBuiltServer();
       await provide(server);
       await server.stop();
     },

@@ -1,13 +1,12 @@
-import { button, field, heading, openTab, signIn, text } from '../support/app.ts';
+import { button, field, heading, openDogNamed, openTab, signIn, text } from '../support/app.ts';
 import { newTeammate } from '../support/people.ts';
-import { openListedDog } from '../support/placement.ts';
 import { answer } from '../support/settings.ts';
 import { expect, test } from '../support/test.ts';
 import { openRun } from '../support/transport.ts';
 import { viewports } from '../support/viewports.ts';
 
 async function deleteDog(page, name, typed = name) {
-  await openListedDog(page, name);
+  await openDogNamed(page, name);
   await button(page, 'More actions').click();
   await answer(page, 'Delete');
   await expect(heading(page, `Delete ${name}?`)).toBeVisible();
@@ -72,7 +71,7 @@ test("offline on a tablet, a run's only dog is deleted, and the run with it", as
 test('a coordinator cannot delete a dog', async ({ page, admin }) => {
   await admin.addDog({ name: 'Max' });
   await signIn(page, await newTeammate(admin));
-  await openListedDog(page, 'Max');
+  await openDogNamed(page, 'Max');
   await button(page, 'More actions').click();
   await expect(button(page, 'Close file')).toBeVisible();
   await expect(button(page, 'Delete')).toBeHidden();
@@ -90,7 +89,7 @@ test('a phone that was offline cannot bring a deleted dog back', async ({
   await deleteDog(page, 'Max');
   await expect.poll(dogsOf(admin)).toEqual([]);
 
-  await openListedDog(away, 'Max');
+  await openDogNamed(away, 'Max');
   await away.getByRole('switch', { name: 'Share with partner rescues' }).click();
   await expect(text(away, '1 change waiting')).toBeVisible();
   await away.context().setOffline(false);

@@ -46,7 +46,10 @@ test('a count card opens exactly its dogs, whatever was searched before', async 
 });
 
 for (const shape of ['tablet', 'uprightTablet'] as const) {
-  test(`a ${shape} shows the list and the dog side by side`, async ({ page, admin }) => {
+  test(`the list and the dog stand side by side at ${viewports[shape].width} wide`, async ({
+    page,
+    admin,
+  }) => {
     await admin.addDog({ name: 'Biscuit', color: 'Brindle' });
     await page.setViewportSize(viewports[shape]);
     await signIn(page, admin);

@@ -1,4 +1,13 @@
-import { actionCounter, button, chip, field, heading, signIn, text } from '../support/app.ts';
+import {
+  actionCounter,
+  button,
+  chip,
+  field,
+  heading,
+  openDogNamed,
+  signIn,
+  text,
+} from '../support/app.ts';
 import {
   alertCards,
   backToDashboard,
@@ -10,7 +19,6 @@ import {
   expectProblem,
   markStepDone,
   medicalHistory,
-  openDogNamed,
   saveRecord,
   shownDay,
   timeline,

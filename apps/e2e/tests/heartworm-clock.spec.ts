@@ -1,5 +1,5 @@
 import { addSpan } from '@dogear/domain';
-import { button, field, signIn, text } from '../support/app.ts';
+import { button, field, openDogNamed, signIn, text } from '../support/app.ts';
 import {
   alertCards,
   backToDashboard,
@@ -10,7 +10,6 @@ import {
   glanceRow,
   markStepDone,
   medicalHistory,
-  openDogNamed,
   openNewRecord,
   saveRecord,
   shownDay,

@@ -1,4 +1,4 @@
-import { button, chip, field, heading, signIn } from '../support/app.ts';
+import { button, chip, field, heading, openDogNamed, signIn } from '../support/app.ts';
 import { tabTo } from '../support/keyboard.ts';
 import {
   backToDashboard,
@@ -10,7 +10,6 @@ import {
   glanceRow,
   markStepDone,
   medicalHistory,
-  openDogNamed,
   openNewRecord,
   saveRecord,
   shownDay,

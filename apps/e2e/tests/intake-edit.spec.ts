@@ -1,7 +1,6 @@
 import { givenFields, profileFields } from '@dogear/domain';
-import { button, field, heading, signIn, text } from '../support/app.ts';
+import { button, field, heading, openDogNamed, signIn, text } from '../support/app.ts';
 import { answer, savedFile } from '../support/intake.ts';
-import { openDogNamed } from '../support/medical.ts';
 import { fillIn } from '../support/placement.ts';
 import { expect, test } from '../support/test.ts';
 

@@ -4,6 +4,7 @@ import {
   chip,
   field,
   heading,
+  openDogNamed,
   section,
   signIn,
   text,
@@ -17,7 +18,6 @@ import {
   tick,
   untilStored,
 } from '../support/intake.ts';
-import { openDogNamed } from '../support/medical.ts';
 import { fillIn } from '../support/placement.ts';
 import { expect, test } from '../support/test.ts';
 

@@ -1,4 +1,4 @@
-import { button, chip, heading, signIn, text } from '../support/app.ts';
+import { button, chip, heading, openDogNamed, signIn, text } from '../support/app.ts';
 import {
   finishIntake,
   jumpToStep,
@@ -10,7 +10,6 @@ import {
 import { goOffline, goOnline } from '../support/offline.ts';
 import { newTeammate } from '../support/people.ts';
 import { addPhotos, expectColor, photos } from '../support/pictures.ts';
-import { openDogNamed } from '../support/medical.ts';
 import { expect, test } from '../support/test.ts';
 
 test('an offline intake with three photos survives two reloads, and reaches a second device', async ({

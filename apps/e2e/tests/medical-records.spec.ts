@@ -1,5 +1,5 @@
 import { addSpan } from '@dogear/domain';
-import { button, chip, field, signIn, text } from '../support/app.ts';
+import { button, chip, field, openDogNamed, signIn, text } from '../support/app.ts';
 import {
   daysFromNow,
   dogWithRecords,
@@ -10,7 +10,6 @@ import {
   fillRecord,
   glanceRow,
   medicalHistory,
-  openDogNamed,
   openNewRecord,
   saveRecord,
   shownDay,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { jpegUri } from '@dogear/dev/sample';
 import { button, heading, openTab, signIn, text, visit } from '../support/app.ts';
 import {
   askToConnect,
@@ -16,7 +17,7 @@ test("acceptance check 9: a partner sees a shared dog's name and photo, and noth
   page,
   admin,
   anotherPhone,
-}, info) => {
+}) => {
   const owner = await newPartner(admin);
   const { id: dogId } = await owner.addDog({
     name: 'Juniper',
@@ -31,8 +32,7 @@ test("acceptance check 9: a partner sees a shared dog's name and photo, and noth
   await owner.write('updateDog', { dogId }, { status: 'Available' });
   await owner.write('createDog', {}, { name: 'Unshared', status: 'Available' });
   await owner.addDog({ name: 'Resting', sharedToNetwork: true });
-  const localUri = info.outputPath('juniper.jpg');
-  await canvas('green').toFile(localUri);
+  const localUri = jpegUri(await canvas('green').jpeg().toBuffer());
   await owner.api.upload({ id: randomUUID(), dogId, label: 'photo', localUri });
 
   const theirs = await anotherPhone(owner);

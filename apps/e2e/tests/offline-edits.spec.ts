@@ -1,14 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { button, field, heading, openTab, signIn, text } from '../support/app.ts';
+import { button, field, heading, openDogNamed, openTab, signIn, text } from '../support/app.ts';
 import { goOffline, goOnline } from '../support/offline.ts';
 import { newTeammate } from '../support/people.ts';
 import { expect, test } from '../support/test.ts';
-
-async function openBiscuit(page) {
-  await openTab(page, 'Dogs');
-  await button(page, /^Biscuit/).click();
-  await expect(heading(page, 'Biscuit')).toBeVisible();
-}
 
 async function editProfile(page, label, typed) {
   await button(page, 'Edit profile').click();
@@ -24,10 +18,10 @@ test('acceptance check 10: a weight edited in airplane mode reaches a second dev
   await admin.addDog({ name: 'Biscuit', weightLb: 30 });
   await signIn(page, admin);
   const second = await anotherPhone(await newTeammate(admin));
-  await openBiscuit(second);
+  await openDogNamed(second, 'Biscuit');
 
   await goOffline(page);
-  await openBiscuit(page);
+  await openDogNamed(page, 'Biscuit');
   await editProfile(page, 'Weight', '42,5');
   await expect(text(page, '42.5 lb')).toBeVisible();
   await expect(page).toHaveURL(/dogs\/[\w-]+$/);
@@ -48,7 +42,7 @@ test('a 401 leads to Sign in and loses no queued edit', async ({ page, admin }) 
   const { id: dogId } = await admin.addDog({ name: 'Biscuit' });
   await signIn(page, admin);
   await goOffline(page);
-  await openBiscuit(page);
+  await openDogNamed(page, 'Biscuit');
   await editProfile(page, 'Weight', '42');
   await expect(text(page, '42 lb')).toBeVisible();
 
@@ -76,7 +70,7 @@ test.describe('when the server lets a save down', () => {
   }) => {
     const { id: dogId } = await admin.addDog({ name: 'Biscuit' });
     await signIn(page, admin);
-    await openBiscuit(page);
+    await openDogNamed(page, 'Biscuit');
     await page.route(isDogRoute, (route) => route.abort());
     await editProfile(page, 'Weight', '42');
 
@@ -94,7 +88,7 @@ test.describe('when the server lets a save down', () => {
   }) => {
     const { id: dogId } = await admin.addDog({ name: 'Biscuit', weightLb: 30 });
     await signIn(page, admin);
-    await openBiscuit(page);
+    await openDogNamed(page, 'Biscuit');
     const error = { code: 'serverFault', message: 'Something went wrong on the server.' };
     await page.route(isDogRoute, (route) => route.fulfill({ status: 500, json: { error } }), {
       times: 1,
@@ -128,5 +122,5 @@ test("a new phone shows the server's counts and dogs until its first pull ends",
   await expect(button(page, 'On Hold: 1')).toBeVisible();
   await expect(button(page, 'Downloading your rescue')).toBeVisible();
   await expect(heading(page, 'No dogs yet')).toBeHidden();
-  await openBiscuit(page);
+  await openDogNamed(page, 'Biscuit');
 });

@@ -1,4 +1,4 @@
-import { button, chip, field, openTab, text } from '../support/app.ts';
+import { button, chip, field, openDogNamed, openTab, text } from '../support/app.ts';
 import { newTeammate } from '../support/people.ts';
 import {
   addAdopter,
@@ -6,7 +6,6 @@ import {
   expectStatus,
   markAdopted,
   openDialog,
-  openListedDog,
   pickStatus,
   placeWithFoster,
   signInAtDog,
@@ -28,7 +27,7 @@ for (const first of ['adoption', 'foster placement']) {
     await admin.write('createFoster', {}, { name: 'The Lees' });
     const sam = await anotherPhone(await newTeammate(admin));
     await signInAtDog(page, admin, 'Biscuit');
-    await openListedDog(sam, 'Biscuit');
+    await openDogNamed(sam, 'Biscuit');
     for (const phone of [page, sam]) await phone.context().setOffline(true);
 
     await markAdopted(page);
