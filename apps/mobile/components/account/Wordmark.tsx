@@ -10,7 +10,7 @@ export function Wordmark() {
       <View aria-hidden>
         <Image source={require('@/assets/mark.svg')} style={styles.mark} />
       </View>
-      <AppText kind="largeTitle" heading={1}>
+      <AppText kind="largeTitle" heading={1} maxFontSizeMultiplier={1.3}>
         {t('common.appName')}
       </AppText>
       <AppText kind="detail" tone="muted" centered>

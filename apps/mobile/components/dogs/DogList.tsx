@@ -67,7 +67,6 @@ export function DogList({ status, onFilter, openDogId }: DogListProps) {
     >
       <SearchField label={t('dogs.list.search')} value={typed} onChange={setTyped} />
       <Chips
-        scrolls
         label={t('dogs.list.filter')}
         choices={filters}
         value={status ?? 'all'}

@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { t } from '@/lib/i18n';
-import { Chips, type ChipsProps } from './Chips';
 import { DateField, type DateFieldProps } from './DateField';
-import { Field, type FieldProps } from './Field';
 import { GlyphButton } from './GlyphButton';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -52,18 +50,4 @@ export function FormPassword<Typed extends FieldValues, Read>(
     />
   );
   return <FormText keyboard="secret" secureTextEntry={!shown} accessory={reveal} {...field} />;
-}
-
-export function FormChips<Typed extends FieldValues, Read>({
-  control,
-  name,
-  hint,
-  ...chips
-}: Bound<Typed, Read, ChipsProps<string> & FieldProps>) {
-  const { value, onChange, error } = useBinding(control, name);
-  return (
-    <Field label={chips.label} hint={hint} error={error}>
-      <Chips {...chips} value={value} onChange={onChange} />
-    </Field>
-  );
 }

@@ -1,5 +1,6 @@
-import { limits, registrationSchema } from '@dogear/domain';
-import { FormPassword, FormText } from '@/components/ui/FormFields';
+import { registrationSchema } from '@dogear/domain';
+import { NewPasswordField } from '@/components/account/NewPasswordField';
+import { FormText } from '@/components/ui/FormFields';
 import { FormPage } from '@/components/ui/FormPage';
 import { Panel } from '@/components/ui/Panel';
 import { useTypedForm } from '@/hooks/use-typed-form';
@@ -35,12 +36,10 @@ export function NewAccountScreen() {
           autoComplete="email"
           label={t('account.email')}
         />
-        <FormPassword
+        <NewPasswordField
           control={control}
           name="password"
-          autoComplete="new-password"
           label={t('account.password')}
-          hint={t('account.passwordHint', { count: limits.minPassword })}
           onSubmit={form.save}
         />
       </Panel>

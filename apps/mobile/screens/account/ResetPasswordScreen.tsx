@@ -1,6 +1,7 @@
-import { limits, passwordResetSchema } from '@dogear/domain';
+import { passwordResetSchema } from '@dogear/domain';
+import { NewPasswordField } from '@/components/account/NewPasswordField';
 import { Callout } from '@/components/ui/Callout';
-import { FormPassword, FormText } from '@/components/ui/FormFields';
+import { FormText } from '@/components/ui/FormFields';
 import { FormPage } from '@/components/ui/FormPage';
 import { Panel } from '@/components/ui/Panel';
 import { useTypedForm } from '@/hooks/use-typed-form';
@@ -32,12 +33,10 @@ export function ResetPasswordScreen() {
           autoComplete="one-time-code"
           label={t('account.reset.code')}
         />
-        <FormPassword
+        <NewPasswordField
           control={control}
           name="newPassword"
-          autoComplete="new-password"
           label={t('account.newPassword')}
-          hint={t('account.passwordHint', { count: limits.minPassword })}
           onSubmit={form.save}
         />
       </Panel>

@@ -1,4 +1,5 @@
-import { limits, passwordChangeSchema } from '@dogear/domain';
+import { passwordChangeSchema } from '@dogear/domain';
+import { NewPasswordField } from '@/components/account/NewPasswordField';
 import { FormPassword } from '@/components/ui/FormFields';
 import { FormPage } from '@/components/ui/FormPage';
 import { Group } from '@/components/ui/Group';
@@ -32,12 +33,10 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
             label={t('settings.password.current')}
             onSubmit={() => form.setFocus('newPassword')}
           />
-          <FormPassword
+          <NewPasswordField
             control={form.control}
             name="newPassword"
-            autoComplete="new-password"
             label={t('account.newPassword')}
-            hint={t('account.passwordHint', { count: limits.minPassword })}
             onSubmit={form.save}
           />
         </Panel>
