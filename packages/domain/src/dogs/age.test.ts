@@ -88,3 +88,9 @@ describe('an estimate never passes for a real birth date', () => {
     expect(ageOn(desk.dog, TODAY)).toEqual({ count: 11, unit: 'year', estimated: false });
   });
 });
+
+it('stops counting on the day that a dog died', () => {
+  const closed = { kind: 'died', date: '2020-06-01', note: '' } as const;
+  const dog = { birthDate: '2010-01-01', ageText: null, closed };
+  expect(ageOn(dog, '2026-06-15')).toMatchObject({ count: 10, unit: 'year' });
+});

@@ -3,6 +3,7 @@ import { withDecimalHalf } from '../common/amount.ts';
 import { addSpan, dateOf, daysBetween, type Day } from '../common/day.ts';
 import { limits } from '../common/limits.ts';
 import { optionalText } from '../common/text.ts';
+import type { Dog } from './dog.ts';
 
 // Shelters' own records hold ages of over 30, and those dogs must still go in.
 const OLDEST_YEARS = 40;
@@ -85,8 +86,12 @@ export interface Age {
 }
 
 /** A dog's age in the unit that people would say it in, or null with no birth date. */
-export function ageOn({ birthDate, ageText }: Aged, today: Day): Age | null {
+export function ageOn(
+  { birthDate, ageText, closed }: Aged & Partial<Pick<Dog, 'closed'>>,
+  on: Day,
+): Age | null {
   if (!birthDate) return null;
+  const today = closed?.kind === 'died' ? closed.date : on;
   const estimated = isEstimate(ageText);
   const days = Math.max(0, daysBetween(birthDate, today));
   if (days < 14) return { count: days, unit: 'day', estimated };

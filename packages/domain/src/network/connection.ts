@@ -3,7 +3,7 @@ import { idSchema } from '../common/ids.ts';
 import { invalidFields, Refusal } from '../common/refusal.ts';
 import { choiceOf } from '../common/text.ts';
 
-export const connectionStatuses = ['pending', 'accepted', 'declined'] as const;
+const connectionStatuses = ['pending', 'accepted', 'declined'] as const;
 
 /** A rescue as the directory shows it. */
 export const listedRescueSchema = z.object({

@@ -6,7 +6,7 @@ export const endReasons = ['withdrew', 'declined', 'noReply'] as const;
 export type EndReason = (typeof endReasons)[number];
 
 /** `passedOver`: another applicant, or an adoption, took this one's place. */
-export const adopterOutcomes = [...endReasons, 'passedOver', 'adopted', 'returned'] as const;
+const adopterOutcomes = [...endReasons, 'passedOver', 'adopted', 'returned'] as const;
 export type AdopterOutcome = (typeof adopterOutcomes)[number];
 
 export const adopterSchema = z.object({
