@@ -147,3 +147,19 @@ describe('a finished dog', () => {
     expect(desk.file).toEqual(before);
   });
 });
+
+it('tells a second finisher whose record has another date', () => {
+  const desk = deskWithDraft();
+  desk.send('finishIntake', { records: [rabies] });
+  expect(desk.send('finishIntake', { records: [rabies] }, { by: ben })).toEqual([]);
+  const records = [{ ...rabies, date: '2025-01-01' }];
+  expect(desk.send('finishIntake', { records }, { by: ben })).toEqual(['records.0']);
+});
+
+it('does not let an older finish bring back a chip that was cleared in the draft', () => {
+  const desk = deskWithDraft({ microchip: '123456789' });
+  desk.send('createDog', { draft: true, microchip: null }, { at: 20 });
+  desk.send('finishIntake', {}, { at: 30 });
+  desk.send('finishIntake', { microchip: '123456789' }, { at: 10, by: ben });
+  expect(desk.dog.microchip).toBeNull();
+});

@@ -79,6 +79,15 @@ function addIntakeRecords(file: DogFile, body: FinishBody, context: WriteContext
   }, file);
 }
 
+const RECORD_FACTS = ['name', 'date', 'nextDue', 'step'] as const;
+
+const contradicts = ({ records }: DogFile, entry: RecordEntry) =>
+  records.some(
+    (held) =>
+      held.id === entry.id &&
+      RECORD_FACTS.some((fact) => entry[fact] && entry[fact] !== held[fact]),
+  );
+
 /** The first finish stands. A second adds only what the first left out, and hears what differed. */
 function finishAgain(file: DogFile, body: FinishBody, context: WriteContext): FileChange {
   const { dog } = file;
@@ -93,9 +102,13 @@ function finishAgain(file: DogFile, body: FinishBody, context: WriteContext): Fi
       ? isFree('ageText') && isFree('birthDate')
       : isFree(field),
   );
+  const lostFields = Object.keys(differing).filter((field) => !(field in additions));
+  for (const [position, entry] of (body.records ?? []).entries()) {
+    if (contradicts(file, entry)) lostFields.push(`records.${position}`);
+  }
   return {
     file: addIntakeRecords({ ...file, dog: { ...dog, ...additions } }, body, context),
-    lostFields: Object.keys(differing).filter((field) => !(field in additions)),
+    lostFields,
   };
 }
 
@@ -109,5 +122,11 @@ export function finishIntake(file: DogFile, sent: FinishBody, context: WriteCont
     draft: false,
   };
   if (!dog.name) throw invalidFields({ name: missingDogName });
+  // What was cleared in the draft stays cleared, whatever an older finish still holds.
+  const cleared = pickBy(
+    file.dog.editedAt ?? {},
+    (_, field) => field in dog && isBlank(dog[field as keyof Dog]),
+  );
+  if (Object.keys(cleared).length > 0) dog.editedAt = cleared as Dog['editedAt'];
   return { file: addIntakeRecords({ ...file, dog }, body, context), lostFields };
 }
