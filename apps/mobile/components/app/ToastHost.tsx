@@ -17,16 +17,16 @@ const BELOW_PAGE_BAR = size.target + space.xl;
 function ToastCard(props: MessageComponentProps) {
   const { message, type, actions } = props.message as Toast;
   const { card: backgroundColor, hairline: borderColor } = usePalette();
-  const marginTop = useSafeAreaInsets().top + BELOW_PAGE_BAR;
   const done = type === 'success';
-  // A bare confirmation lets taps through to what it covers.
+  // A bare confirmation sits between the bar's buttons, and lets taps through.
   const passive = done && actions.length === 0;
+  const marginTop = useSafeAreaInsets().top + (passive ? space.sm : BELOW_PAGE_BAR);
   const pointerEvents: ViewProps['pointerEvents'] = passive ? 'none' : 'auto';
   return (
     <View
       role="alert"
       pointerEvents={pointerEvents}
-      style={[styles.toast, { backgroundColor, borderColor, marginTop }]}
+      style={[styles.toast, passive && styles.narrow, { backgroundColor, borderColor, marginTop }]}
     >
       <View style={styles.line}>
         <Glyph name={done ? 'check-circle' : 'alert-circle'} tone={done ? 'good' : 'danger'} />
@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     borderRadius: corner.card,
     boxShadow: '0 8px 28px rgba(0,0,0,0.22)',
   },
+  narrow: { width: '64%' },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   message: { flex: 1 },
 });
