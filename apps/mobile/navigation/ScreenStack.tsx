@@ -1,15 +1,11 @@
 import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType } from 'react';
-import { Platform } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 import { usePalette } from '@/hooks/use-palette';
 import { rootNavigation, type Routes } from '@/lib/routes/routes';
 import { navigationThemeOf } from '@/theme/library-themes';
+import { coveredScreens } from './covered-screens';
 import type { ScreenTable } from './screen-table';
-
-// In a browser this takes the tabs that are out of sight out of the keyboard's way too.
-if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator();
 
@@ -29,7 +25,10 @@ export function ScreenStack({ screens, linking }: ScreenStackProps) {
       linking={linking}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenLayout={coveredScreens.screenLayout}
+        screenOptions={{ headerShown: false, presentation: coveredScreens.presentation }}
+      >
         {Object.entries(screens).map(([name, { component }]) => (
           <Stack.Screen key={name} name={name} component={component as ComponentType} />
         ))}

@@ -14,6 +14,7 @@ import { DogsScreen } from '@/screens/dogs/DogsScreen';
 import { FostersScreen } from '@/screens/fosters/FostersScreen';
 import { NetworkScreen } from '@/screens/network/NetworkScreen';
 import { TransportScreen } from '@/screens/transport/TransportScreen';
+import { coveredScreens } from './covered-screens';
 
 const BAR_HEIGHT = 58;
 
@@ -39,6 +40,7 @@ export function Tabs() {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      screenLayout={coveredScreens.screenLayout}
       tabBar={barWithSyncLine}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
