@@ -36,7 +36,7 @@ const config: ExpoConfig = {
     },
   },
   web: { output: 'single', lang: 'en', favicon: './assets/favicon.png' },
-  experiments: { baseUrl: process.env.WEB_BASE_PATH },
+  experiments: { baseUrl: process.env.WEB_BASE_PATH, reactCompiler: true },
   plugins: [
     'expo-font',
     'expo-image',

@@ -17,6 +17,8 @@ export function useTypedForm<Typed extends FieldValues, Read>({
   initial,
   onSave,
 }: TypedFormOptions<Typed, Read>) {
+  // react-hook-form changes its form object in place, which the React Compiler would not notice.
+  'use no memo';
   const form = useForm<Typed, unknown, Read>({
     resolver: zodResolver(schema),
     defaultValues: initial as DefaultValues<Typed>,

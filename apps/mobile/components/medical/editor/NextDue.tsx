@@ -35,6 +35,8 @@ function hintFor(form: RecordForm, shown: string) {
 
 /** Shows the suggested due date, which follows the other fields, until the user sets their own. */
 export function NextDue({ editor: { getValues, control, setting, change } }: EditorProps) {
+  // The React Compiler would keep the first answer of `getValues` for good.
+  'use no memo';
   useWatch({ control, name: DEPENDS_ON });
   const { field, fieldState } = useController({ control, name: 'nextDue' });
   const { ref, value, onChange } = field;
