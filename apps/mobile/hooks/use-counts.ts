@@ -1,10 +1,10 @@
 import { countStatuses } from '@dogear/domain';
 import { useMemo } from 'react';
-import { useRescue } from './use-rescue';
+import { useAllDogs } from './use-rescue';
 import { useUntilComplete } from './use-until-complete';
 
 export function useCounts() {
-  const dogs = useRescue((state) => state.dogs);
+  const dogs = useAllDogs();
   const own = useMemo(() => countStatuses(dogs), [dogs]);
   return useUntilComplete('counts', {}) ?? own;
 }

@@ -1,6 +1,7 @@
 import { byDogName, searchDogs, summarize, type Dog, type DogFilter } from '@dogear/domain';
+import { differenceBy } from 'es-toolkit/array';
 import { useDeferredValue, useMemo } from 'react';
-import { useRescue } from './use-rescue';
+import { useAllDogs } from './use-rescue';
 import { useUntilComplete } from './use-until-complete';
 
 const summarizeProfile = (dog: Dog) =>
@@ -17,12 +18,12 @@ const summarizeProfile = (dog: Dog) =>
 /** The dogs under a chip that match a search. Typing never waits for the list to be drawn. */
 export function useDogSearch(status: DogFilter | undefined, typed: string) {
   const q = useDeferredValue(typed);
-  const dogs = useRescue((state) => state.dogs);
-  const dogsById = useRescue((state) => state.dogsById);
+  const dogs = useAllDogs();
   const fromServer = useUntilComplete('listDogs', { query: { status, q } });
 
   return useMemo(() => {
-    const notPulled = fromServer?.filter(({ id }) => !dogsById.has(id)).map(summarizeProfile);
-    return searchDogs(notPulled ? [...dogs, ...notPulled].sort(byDogName) : dogs, { status, q });
-  }, [dogs, dogsById, fromServer, status, q]);
+    if (!fromServer) return searchDogs(dogs, { status, q });
+    const notPulled = differenceBy(fromServer, dogs, ({ id }) => id).map(summarizeProfile);
+    return searchDogs([...dogs, ...notPulled].sort(byDogName), { status, q });
+  }, [dogs, fromServer, status, q]);
 }

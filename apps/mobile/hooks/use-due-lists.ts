@@ -1,16 +1,14 @@
 import { careReminders, heartwormAlerts, unscheduledDogs } from '@dogear/domain';
 import { useMemo } from 'react';
-import { useRescue } from './use-rescue';
+import { useAllDogs } from './use-rescue';
 import { useToday } from './use-today';
 import { useUntilComplete } from './use-until-complete';
-
-const useDogs = () => useRescue((state) => state.dogs);
 
 const keyedByRecord = <Item extends { recordId: string }>(items: Item[]) =>
   items.map((item) => ({ ...item, id: item.recordId }));
 
 export function useHeartwormAlerts() {
-  const dogs = useDogs();
+  const dogs = useAllDogs();
   const today = useToday();
   const fromServer = useUntilComplete('alerts', { query: { today } });
   return useMemo(
@@ -20,12 +18,12 @@ export function useHeartwormAlerts() {
 }
 
 export function useUnscheduledDogs() {
-  const dogs = useDogs();
+  const dogs = useAllDogs();
   return useMemo(() => unscheduledDogs(dogs), [dogs]);
 }
 
 export function useCareReminders() {
-  const dogs = useDogs();
+  const dogs = useAllDogs();
   const today = useToday();
   return useMemo(() => keyedByRecord(careReminders(dogs, today)), [dogs, today]);
 }

@@ -3,14 +3,14 @@ import { useDeferredValue, useMemo } from 'react';
 import { toastDone } from '@/lib/feedback/toast';
 import { t } from '@/lib/i18n';
 import { useAction } from './use-action';
-import { useLocalRescue, useRescue } from './use-rescue';
+import { useAllDogs, useLocalRescue, useRescue } from './use-rescue';
 
 export const useFoster = (fosterId: string | null | undefined) =>
   useRescue(({ fosters }) => fosters.find(({ id }) => id === fosterId));
 
 function useFosterHomes() {
   const fosters = useRescue((state) => state.fosters);
-  const dogs = useRescue((state) => state.dogs);
+  const dogs = useAllDogs();
   return useMemo(() => fosterHomes(fosters, dogs), [fosters, dogs]);
 }
 

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { newId } from '@/lib/device/device';
 import type { Routes } from '@/lib/routes/routes';
 import { useIsWide } from './use-is-wide';
+import { useLocalRescue } from './use-rescue';
 
 export const useStack = () => useNavigation<NativeStackNavigationProp<Routes>>();
 
@@ -11,14 +12,21 @@ export const useStack = () => useNavigation<NativeStackNavigationProp<Routes>>()
 export function useGo() {
   const stack = useStack();
   const wide = useIsWide();
+  const rescue = useLocalRescue();
   return useMemo(() => {
     const toTab = (tab: Routes['Tabs']) => stack.navigate('Tabs', tab, { pop: true });
+    const showDog = (dogId: string) =>
+      wide
+        ? toTab({ screen: 'Dogs', params: { dogId }, merge: true })
+        : stack.navigate('Dog', { dogId });
     return {
       toTab,
-      toDog: (dogId: string) =>
-        wide
-          ? toTab({ screen: 'Dogs', params: { dogId }, merge: true })
-          : stack.navigate('Dog', { dogId }),
+      toDog(dogId: string) {
+        const show = () => showDog(dogId);
+        if (rescue.store.getState().files.has(dogId)) return show();
+        // Reading the file is quicker than drawing a page to wait on. The page explains a failure.
+        rescue.loadStoredFile(dogId).then(show, show);
+      },
       toFoster: (fosterId: string) =>
         wide
           ? toTab({ screen: 'Fosters', params: { fosterId } })
@@ -32,5 +40,5 @@ export function useGo() {
       toNewIntake: (sameSourceAs?: string) =>
         stack.navigate('Intake', { draftId: newId(), sameSourceAs }),
     };
-  }, [stack, wide]);
+  }, [rescue, stack, wide]);
 }

@@ -12,6 +12,7 @@ import { PlacementSection } from '@/components/placement/PlacementSection';
 import { StatusPicker } from '@/components/placement/StatusPicker';
 import { TransportSection } from '@/components/transport/TransportSection';
 import { AppText } from '@/components/ui/AppText';
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Column } from '@/components/ui/Column';
 import { PageFrame } from '@/components/ui/PageFrame';
 import { useScrollTarget } from '@/hooks/use-scroll-target';
@@ -57,15 +58,17 @@ function FilePage({ file }: { file: DogFile }) {
             <DogFigures file={file} />
           </View>
           <ProfileSection dog={file.dog} />
-          <View ref={medical}>
-            <MedicalSection file={file} />
-          </View>
-          <DocumentsSection file={file} />
-          <View ref={placement}>
-            <PlacementSection file={file} />
-          </View>
-          <TransportSection file={file} />
-          <SharingSwitch file={file} />
+          <BelowTheFold>
+            <View ref={medical}>
+              <MedicalSection file={file} />
+            </View>
+            <DocumentsSection file={file} />
+            <View ref={placement}>
+              <PlacementSection file={file} />
+            </View>
+            <TransportSection file={file} />
+            <SharingSwitch file={file} />
+          </BelowTheFold>
         </Column>
       </ScrollView>
     </PageFrame>

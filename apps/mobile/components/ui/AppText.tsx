@@ -1,5 +1,5 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { usePalette } from '@/hooks/use-palette';
+import { usePaint } from '@/hooks/use-palette';
 import { textStyles, type TextKind, type Tone } from '@/theme/tokens';
 
 interface AppTextProps extends TextProps {
@@ -18,12 +18,12 @@ export function AppText({
   style,
   ...text
 }: AppTextProps) {
-  const color = usePalette()[tone];
+  const { ink } = usePaint();
   return (
     <Text
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...text}
-      style={[styles.wraps, styles[kind], centered && styles.centered, { color }, style]}
+      style={[styles.wraps, styles[kind], centered && styles.centered, ink[tone], style]}
     />
   );
 }

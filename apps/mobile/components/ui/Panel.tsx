@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Card } from 'react-native-paper';
-import { usePalette } from '@/hooks/use-palette';
+import { usePaint } from '@/hooks/use-palette';
 import { cardShadow, corner, space } from '@/theme/tokens';
 
 interface PanelProps {
@@ -13,7 +13,7 @@ interface PanelProps {
 
 /** The ground of a card, for one that is itself a button. */
 export function useCardStyle() {
-  return [styles.card, { backgroundColor: usePalette().card }];
+  return [styles.card, usePaint().ground.card];
 }
 
 export function Panel({ children, flush, contentStyle }: PanelProps) {

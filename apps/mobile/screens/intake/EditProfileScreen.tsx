@@ -6,6 +6,7 @@ import { BehaviorFields } from '@/components/intake/BehaviorFields';
 import { IdentityFields } from '@/components/intake/IdentityFields';
 import { SheetBody } from '@/components/intake/SheetBody';
 import { SourceFields } from '@/components/intake/SourceFields';
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { FormPage } from '@/components/ui/FormPage';
 import { Group } from '@/components/ui/Group';
 import { useStack } from '@/hooks/use-go';
@@ -27,12 +28,14 @@ function ProfileForm({ dog, entryId }: { dog: Dog; entryId?: string }) {
         <Group label={t('intake.step.identity.title')}>
           <IdentityFields dogId={dog.id} />
         </Group>
-        <Group label={t('intake.step.source.title')}>
-          <SourceFields />
-        </Group>
-        <Group label={t('intake.step.behavior.title')}>
-          <BehaviorFields />
-        </Group>
+        <BelowTheFold>
+          <Group label={t('intake.step.source.title')}>
+            <SourceFields />
+          </Group>
+          <Group label={t('intake.step.behavior.title')}>
+            <BehaviorFields />
+          </Group>
+        </BelowTheFold>
       </SheetBody>
     </FormPage>
   );

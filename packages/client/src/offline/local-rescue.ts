@@ -55,6 +55,12 @@ export async function openLocalRescue(options: PhoneOptions) {
       publish(phone, [dogId]);
     },
 
+    /** Puts a dog's file in `store` if this phone has it, and never asks the server. */
+    async loadStoredFile(dogId: string): Promise<void> {
+      await phone.copy.files.load([dogId]);
+      if (phone.copy.files.get(dogId)) publish(phone, [dogId]);
+    },
+
     /** Queues edits, all or none, and resolves once they are on disk. Rejects with a `Refusal`. */
     submit: (edits: Edit | Edit[], replaces?: string) =>
       thenSync(async () => {

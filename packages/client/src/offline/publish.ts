@@ -4,8 +4,11 @@ import {
   foldText,
   isDogCommand,
   summarize,
+  type DogFile,
   type DogSummary,
 } from '@dogear/domain';
+import { memoize } from 'es-toolkit/function';
+import { mapValues } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import type { Phone } from './phone.ts';
 import { Projection } from './projection.ts';
@@ -13,6 +16,12 @@ import type { QueueEntry } from './state.ts';
 
 /** The old value where nothing changed, so that screens which read it do not draw again. */
 const unlessEqual = <Value>(shown: Value, next: Value) => (isEqual(shown, next) ? shown : next);
+
+/** Likewise part by part, so that a new weight does not draw a dog's records again. */
+const keepingEqualParts = (shown: DogFile, next: DogFile) =>
+  unlessEqual(shown, mapValues(next, (part, name) => unlessEqual(shown[name], part)) as DogFile);
+
+const foldName = memoize(foldText);
 
 export const dogIdsIn = (entries: Pick<QueueEntry, 'command'>[]) =>
   entries.flatMap(({ command }) => (isDogCommand(command) ? [command.dogId] : []));
@@ -25,7 +34,7 @@ function projectDogs({ store, copy }: Phone, projection: Projection, dogIds: str
     const slot = projection.dog(id);
     let summary: DogSummary | undefined = copy.dogs.get(id);
     if (typeof slot === 'object') {
-      files.set(id, unlessEqual(files.get(id) ?? slot, slot));
+      files.set(id, keepingEqualParts(files.get(id) ?? slot, slot));
       summary = summarize(slot);
     } else {
       files.delete(id);
@@ -56,7 +65,7 @@ export function publish(phone: Phone, dogIds: string[], queue = phone.queue.all(
   const projection = new Projection(phone).replay(queue);
   const fosters = projection
     .allFosters()
-    .map((foster) => ({ foster, key: `${foldText(foster.name)} ${foster.id}` }))
+    .map((foster) => ({ foster, key: `${foldName(foster.name)} ${foster.id}` }))
     .sort((a, b) => compareText(a.key, b.key))
     .map(({ foster }) => foster);
   const runs = projection.allRuns().sort((a, b) => compareText(a.date + a.id, b.date + b.id));
