@@ -36,7 +36,8 @@ export async function openLocalRescue(options: PhoneOptions) {
   const inTurn = oneAtATime();
   async function thenSync(change: () => Promise<void>): Promise<void> {
     await inTurn(change);
-    void sync();
+    // The screen shows the change first.
+    setTimeout(sync);
   }
 
   async function close(): Promise<void> {

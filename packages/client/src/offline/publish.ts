@@ -7,12 +7,13 @@ import {
   type DogFile,
   type DogSummary,
 } from '@dogear/domain';
+import { compact } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import { mapValues } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import type { Phone } from './phone.ts';
 import { Projection } from './projection.ts';
-import type { QueueEntry } from './state.ts';
+import type { QueueEntry, RescueState } from './state.ts';
 
 /** The old value where nothing changed, so that screens which read it do not draw again. */
 const unlessEqual = <Value>(shown: Value, next: Value) => (isEqual(shown, next) ? shown : next);
@@ -25,6 +26,18 @@ const foldName = memoize(foldText);
 
 export const dogIdsIn = (entries: Pick<QueueEntry, 'command'>[]) =>
   entries.flatMap(({ command }) => (isDogCommand(command) ? [command.dogId] : []));
+
+/** The list of dogs, in name order, once some have come, changed or gone. */
+function listWith(changed: Map<string, DogSummary | undefined>, { dogs, dogsById }: RescueState) {
+  const arrived = compact([...changed.values()]);
+  const [only] = changed.size === 1 ? arrived : [];
+  const before = only && dogsById.get(only.id);
+  if (before && byDogName(before, only) === 0) {
+    return dogs.map((dog) => (dog === before ? only : dog));
+  }
+  // The list is in order but for its tail, so this sort is one pass.
+  return [...dogs.filter(({ id }) => !changed.has(id)), ...arrived].sort(byDogName);
+}
 
 function projectDogs({ store, copy }: Phone, projection: Projection, dogIds: string[]) {
   const shown = store.getState();
@@ -48,14 +61,11 @@ function projectDogs({ store, copy }: Phone, projection: Projection, dogIds: str
   if (changed.size === 0) return { files };
 
   const dogsById = new Map(shown.dogsById);
-  const dogs = shown.dogs.filter(({ id }) => !changed.has(id));
   for (const [id, summary] of changed) {
-    if (summary) dogs.push(summary);
     if (summary) dogsById.set(id, summary);
     else dogsById.delete(id);
   }
-  // The list is in order but for its tail, so this sort is one pass.
-  return { files, dogsById, dogs: dogs.sort(byDogName) };
+  return { files, dogsById, dogs: listWith(changed, shown) };
 }
 
 /** Shows the server's copy with the queue over it. Of the dogs, only those named are looked at again. */

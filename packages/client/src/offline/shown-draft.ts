@@ -1,5 +1,6 @@
 import {
   answersOfProfile,
+  byDogName,
   limits,
   saysNothing,
   type RawAnswers,
@@ -40,7 +41,9 @@ export function draftStanding(state: RescueState, id: string) {
 /** Every draft: this phone's, the latest first, and then its teammates'. */
 export function listedDraftIds(state: RescueState): string[] {
   const own = state.drafts.filter((draft) => !isEmptyDraft(state, draft)).reverse();
-  const shared = state.dogs.filter((dog) => dog.draft);
+  // Every draft's file is at hand, and those are far fewer than the dogs.
+  const atHand = [...state.files.keys()].flatMap((id) => state.dogsById.get(id) ?? []);
+  const shared = atHand.filter((dog) => dog.draft).sort(byDogName);
   return union(
     own.map(({ id }) => id),
     shared.map(({ id }) => id),
