@@ -1,7 +1,7 @@
 import { byDogName, searchDogs, summarize, type Dog, type DogFilter } from '@dogear/domain';
 import { differenceBy } from 'es-toolkit/array';
 import { useDeferredValue, useMemo } from 'react';
-import { useAllDogs } from './use-rescue';
+import { useAllDogs } from './use-all-dogs';
 import { useUntilComplete } from './use-until-complete';
 
 const summarizeProfile = (dog: Dog) =>

@@ -3,7 +3,8 @@ import { useDeferredValue, useMemo } from 'react';
 import { toastDone } from '@/lib/feedback/toast';
 import { t } from '@/lib/i18n';
 import { useAction } from './use-action';
-import { useAllDogs, useLocalRescue, useRescue } from './use-rescue';
+import { useAllDogs } from './use-all-dogs';
+import { useLocalRescue, useRescue } from './use-rescue';
 
 export const useFoster = (fosterId: string | null | undefined) =>
   useRescue(({ fosters }) => fosters.find(({ id }) => id === fosterId));

@@ -1,5 +1,5 @@
 import type { LocalRescue, RescueState } from '@dogear/client';
-import { createContext, useContext, useDeferredValue } from 'react';
+import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
 export const RescueContext = createContext<LocalRescue | null>(null);
@@ -14,9 +14,6 @@ export function useLocalRescue(): LocalRescue {
 /** Reads the phone's copy. The selector must return something stored, or a plain value. */
 export const useRescue = <Selected>(select: (state: RescueState) => Selected) =>
   useStore(useLocalRescue().store, select);
-
-/** Every dog. What is worked out from all of them follows an edit's own frame, and never delays it. */
-export const useAllDogs = () => useDeferredValue(useRescue((state) => state.dogs));
 
 export const useIsAdmin = () => useRescue(({ member }) => member.role === 'admin');
 

@@ -6,11 +6,7 @@ const fill: CSSProperties = { position: 'absolute', inset: 0, display: 'flex', c
 function Coverable({ children }: PropsWithChildren) {
   const covered = !useIsFocused();
   return (
-    <div style={{ ...fill, contentVisibility: covered ? 'hidden' : 'visible' }}>
-      <div inert={covered} style={fill}>
-        {children}
-      </div>
-    </div>
+    <div style={{ ...fill, contentVisibility: covered ? 'hidden' : 'visible' }}>{children} </div>
   );
 }
 

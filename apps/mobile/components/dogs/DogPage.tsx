@@ -33,6 +33,7 @@ function FilePage({ file }: { file: DogFile }) {
   const medical = useRef<View>(null);
   const placement = useRef<View>(null);
   const [scrolled] = useState(() => new Animated.Value(0));
+  const [pastTop, setPastTop] = useState(false);
   return (
     <PageFrame underStatusBar>
       <DogBar file={file} scrolled={scrolled} />
@@ -41,7 +42,10 @@ function FilePage({ file }: { file: DogFile }) {
         innerViewRef={contentRef}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => scrolled.setValue(nativeEvent.contentOffset.y)}
+        onScroll={({ nativeEvent: { contentOffset } }) => {
+          scrolled.setValue(contentOffset.y);
+          setPastTop(contentOffset.y > BAR_HEIGHT);
+        }}
       >
         <PhotoCarousel file={file} />
         <Column style={styles.sections}>
@@ -58,7 +62,7 @@ function FilePage({ file }: { file: DogFile }) {
             <DogFigures file={file} />
           </View>
           <ProfileSection dog={file.dog} />
-          <BelowTheFold>
+          <BelowTheFold inSight={pastTop}>
             <View ref={medical}>
               <MedicalSection file={file} />
             </View>

@@ -1,9 +1,9 @@
 import { microchipSchema } from '@dogear/domain';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
+import { useSettledDogs } from '@/hooks/use-all-dogs';
 import { useAnswer } from '@/hooks/use-answer';
 import { useStack } from '@/hooks/use-go';
-import { useRescue } from '@/hooks/use-rescue';
 import { t } from '@/lib/i18n';
 import { AnswerText } from './AnswerFields';
 
@@ -18,9 +18,10 @@ export function MicrochipAnswer({ name = 'microchip', dogId }: MicrochipAnswerPr
   const typed = useAnswer(name);
   const value = microchipSchema.safeParse(typed).data;
   const cleaned = value && value !== typed;
-  const holder = useRescue(({ dogs }) =>
-    value ? dogs.find((dog) => dog.keys.chip === value && dog.id !== dogId && !dog.draft) : null,
-  );
+  const dogs = useSettledDogs();
+  const holder = value
+    ? dogs.find((dog) => dog.keys.chip === value && dog.id !== dogId && !dog.draft)
+    : null;
   return (
     <>
       <AnswerText

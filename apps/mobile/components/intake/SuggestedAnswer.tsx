@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
 import { Rows } from '@/components/ui/RowGroup';
+import { useSettledDogs } from '@/hooks/use-all-dogs';
 import { useAnswerSheet, useSheet } from '@/hooks/use-answer';
 import { usePalette } from '@/hooks/use-palette';
-import { useAllDogs } from '@/hooks/use-rescue';
 import { t } from '@/lib/i18n';
 import { corner, space } from '@/theme/tokens';
 import { AnswerText, type AnswerTextProps } from './AnswerFields';
@@ -54,7 +54,7 @@ export function LooksAnswer({
   field,
   ...answer
 }: { field: SuggestedField } & Partial<AnswerTextProps>) {
-  const dogs = useAllDogs();
+  const dogs = useSettledDogs();
   const values = useMemo(() => knownValues(field, dogs), [field, dogs]);
   return (
     <SuggestedAnswer name={field} label={t(`dogs.field.${field}`)} values={values} {...answer} />

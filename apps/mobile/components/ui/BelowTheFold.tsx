@@ -1,6 +1,13 @@
 import { useDeferredValue, type ReactNode } from 'react';
 
-/** The lower part of a long page, which follows the first frame so that the page opens at once. */
-export function BelowTheFold({ children }: { children: ReactNode }) {
-  return useDeferredValue(true, false) && children;
+interface BelowTheFoldProps {
+  /** The page has been scrolled, so this part may be what the user is looking at. */
+  inSight?: boolean;
+  children: ReactNode;
+}
+
+/** The lower part of a long page, which is drawn just after the top and so never holds it up. */
+export function BelowTheFold({ inSight, children }: BelowTheFoldProps) {
+  const following = useDeferredValue(children, null);
+  return inSight ? children : following;
 }

@@ -1,5 +1,5 @@
 import type { DogFile } from '@dogear/domain';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { WithDogFile } from '@/components/dogs/WithDogFile';
 import { RecordEditor } from '@/components/medical/editor/RecordEditor';
 import { Page } from '@/components/ui/Page';
@@ -12,7 +12,9 @@ import type { Routes, ScreenProps } from '@/lib/routes/routes';
 function OpenedRecord({ file, params }: { file: DogFile; params: Routes['RecordEditor'] }) {
   const refused = useRefusedCommand(params.entryId);
   const [job] = useState(() => editorJobOf(file, params, refused));
-  if (job) return <RecordEditor file={file} job={job} />;
+  // Saving changes the file, and a form that is closing need not be drawn again for that.
+  const settledFile = useDeferredValue(file);
+  if (job) return <RecordEditor file={settledFile} job={job} />;
   return (
     <Page title={file.dog.name}>
       <Signpost
