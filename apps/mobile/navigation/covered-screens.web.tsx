@@ -1,7 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { CSSProperties, PropsWithChildren } from 'react';
 
-const fill: CSSProperties = { position: 'absolute', inset: 0, display: 'flex', contain: 'strict' };
+const fill: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  display: 'flex',
+  contain: 'size layout style',
+};
 
 function Coverable({ children }: PropsWithChildren) {
   const covered = !useIsFocused();
