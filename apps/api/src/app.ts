@@ -1,5 +1,4 @@
 import type { ServerOptions } from 'node:https';
-import { fastifyHelmet } from '@fastify/helmet';
 import { fastifyRateLimit } from '@fastify/rate-limit';
 import { fastify, LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { ensureEpoch } from './db/installation.ts';
@@ -8,19 +7,20 @@ import { endpointRoutes } from './routes/endpoint-routes.ts';
 import { answerBrokenRequest, answerError, nothingHere } from './routes/errors.ts';
 import { BODY_BYTES } from './routes/json-body.ts';
 import { logAnswer, loggerOptions, type LogSettings } from './routes/logging.ts';
-import { publishOpenApi } from './routes/openapi.ts';
+import { documentOnly, publishOpenApi } from './routes/openapi.ts';
 import { pictureRoutes } from './routes/picture-routes.ts';
-import { securityHeaders } from './routes/security-headers.ts';
+import { addSecurityHeaders } from './routes/security-headers.ts';
 import { webRoutes } from './routes/web-routes.ts';
 import type { Resources } from './services/caller.ts';
 import { startMediaSweeper } from './services/media-sweeper.ts';
+import { createWriteQueue } from './services/write-queue.ts';
 
 const REQUESTS_PER_MINUTE = 6_000;
 /** Long enough to send the largest upload over a weak signal. */
 const REQUEST_ARRIVES_WITHIN_MS = 10 * 60_000;
 
 /** `db` is already migrated, and closing the app leaves it open. */
-export interface AppOptions extends Omit<Resources, 'sweepMedia'> {
+export interface AppOptions extends Omit<Resources, 'queueWrite' | 'sweepMedia'> {
   /** The folder of the web build. With none, only the API is served. */
   webRoot?: string;
   https?: ServerOptions;
@@ -40,6 +40,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     trustProxy: options.trustProxy,
     logger: loggerOptions(options.logger),
     logController: new LogController({ disableRequestLogging: true }),
+    schemaController: documentOnly,
     bodyLimit: BODY_BYTES,
     requestTimeout: REQUEST_ARRIVES_WITHIN_MS,
     return503OnClosing: false,
@@ -48,9 +49,9 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   });
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => answerError(nothingHere(), request, reply));
+  app.addHook('onRequest', addSecurityHeaders);
   app.addHook('onResponse', logAnswer);
   app.removeAllContentTypeParsers();
-  await app.register(fastifyHelmet, securityHeaders);
   await app.register(fastifyRateLimit, { global: false });
   await publishOpenApi(app, version);
 
@@ -59,7 +60,8 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   );
   app.addHook('onClose', stop);
 
-  const resources = { db, media, sweepMedia, backupStatus, version };
+  const queueWrite = createWriteQueue(db);
+  const resources = { db, queueWrite, media, sweepMedia, backupStatus, version };
   const admit = createAdmission(app, resources, options.requestsPerMinute ?? REQUESTS_PER_MINUTE);
   app.register(endpointRoutes, { admit });
   app.register(pictureRoutes, { admit });

@@ -20,7 +20,6 @@ export interface DogSearch extends PageWanted {
 export async function searchDogsJson(scope: Scope, { status, q = '', limit, offset }: DogSearch) {
   const { text, chip } = searchTermsOf(q);
   const matches = ownRows(scope, 'dogs')
-    .where('listing', 'in', status ? [status] : dogStatuses)
     .$if(text !== '', (dogs) =>
       dogs.where(({ or }) =>
         or([
@@ -29,17 +28,12 @@ export async function searchDogsJson(scope: Scope, { status, q = '', limit, offs
           ...(chip ? [contains('chipKey', chip)] : []),
         ]),
       ),
-    );
+    )
+    .where('listing', 'in', status ? [status] : dogStatuses);
   const byName = sql`"nameOrder", id`;
   const order = text ? sql`${startsWith('nameKey', text)} desc, ${byName}` : byName;
 
-  // The page is chosen from the index alone, so only its own profiles are read.
-  const rows = await scope.db
-    .selectFrom('dogs')
-    .select('dog')
-    .where('id', 'in', matches.select('id').orderBy(order).limit(limit).offset(offset))
-    .orderBy(order)
-    .execute();
+  const rows = await matches.select('dog').orderBy(order).limit(limit).offset(offset).execute();
   const { total } =
     offset === 0 && rows.length < limit
       ? { total: rows.length }

@@ -1,6 +1,6 @@
 import { idSchema, refusalBodySchema, splitRoute, type Endpoint } from '@dogear/domain';
 import { fastifySwagger } from '@fastify/swagger';
-import type { FastifyInstance, FastifySchema } from 'fastify';
+import type { FastifyInstance, FastifySchema, FastifyServerOptions } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
@@ -46,10 +46,16 @@ export function describeRoute(
   };
 }
 
-/** Call before adding routes. Their schemas only document: handlers parse with the domain's words. */
+/** Routes' schemas only document, as handlers parse with the domain's words. So Ajv never loads. */
+export const documentOnly = {
+  compilersFactory: {
+    buildValidator: () => () => () => true,
+    buildSerializer: () => () => (answer: unknown) => JSON.stringify(answer),
+  },
+} as unknown as FastifyServerOptions['schemaController'];
+
+/** Call before adding routes. */
 export async function publishOpenApi(app: FastifyInstance, version: string): Promise<void> {
-  app.setValidatorCompiler(() => () => true);
-  app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
   await app.register(fastifySwagger, {
     openapi: {
       openapi: '3.1.0',

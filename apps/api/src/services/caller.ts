@@ -2,10 +2,12 @@ import { Refusal, type Account, type ApiAnswer, type Member } from '@dogear/doma
 import type { Scope } from '../db/scope.ts';
 import type { Database } from '../db/tables.ts';
 import type { ObjectStore } from '../storage/object-store.ts';
+import type { QueueWrite } from './write-queue.ts';
 
 /** What every request works with. */
 export interface Resources {
   db: Database;
+  queueWrite: QueueWrite;
   media: ObjectStore;
   /** Removes from the store what committed writes have let go of. */
   sweepMedia: () => Promise<void>;

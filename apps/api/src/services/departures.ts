@@ -9,7 +9,8 @@ import { unlessRepeat } from './idempotency.ts';
 import { endMembership } from './members.ts';
 import { rescueOf } from './rescues.ts';
 import { reviseRuns } from './runs.ts';
-import { involve, noteTeamChange, writeToRescue, type Write } from './write.ts';
+import { involve } from './write-queue.ts';
+import { noteTeamChange, writeToRescue, type Write } from './write.ts';
 
 async function endRescue(write: Write): Promise<void> {
   const { rescueId } = write;

@@ -15,7 +15,8 @@ import { loadRunSlot, runsOf, saveRun } from '../db/runs.ts';
 import { notYours, ownRowsById, type Scope } from '../db/scope.ts';
 import type { MemberCaller } from './caller.ts';
 import { unlessRepeat } from './idempotency.ts';
-import { involve, noteChange, writeToRescue, type Write } from './write.ts';
+import { involve } from './write-queue.ts';
+import { noteChange, writeToRescue, type Write } from './write.ts';
 
 /** Stores a run's next version, null to delete it, and tells every rescue that is or was on it. */
 async function replaceRun(write: Write, before: Run, after: Run | null): Promise<void> {

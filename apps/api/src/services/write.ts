@@ -1,75 +1,49 @@
 import { randomUUID } from 'node:crypto';
 import { latestDayOnEarth, Refusal, type SubjectKind, type WriteContext } from '@dogear/domain';
-import { difference, union } from 'es-toolkit/array';
 import { findMember } from '../db/accounts.ts';
 import { saveChange } from '../db/changes.ts';
 import { setMediaRemoval } from '../db/media-objects.ts';
-import { raiseRevision, updateRescueRow } from '../db/rescues.ts';
+import { updateRescueRow } from '../db/rescues.ts';
 import { noRescue, type MemberCaller } from './caller.ts';
 import { thisInstant } from './clock.ts';
+import { involve, type Locked } from './write-queue.ts';
 
 /** A caller inside a transaction that holds its rescue's lock. */
-export interface Write extends MemberCaller {
+export interface Write extends MemberCaller, Locked {
   context: WriteContext;
-  /** The new revision of each locked rescue. Undefined for one that does not exist. */
-  revisions: Map<string, number | undefined>;
   /** Has stored objects removed once the write is committed. */
   releaseMedia: (keys: string[] | 'all') => Promise<void>;
 }
 
-class MoreLocksNeeded extends Error {
-  constructor(readonly rescueIds: string[]) {
-    super('The write must start again with more rescues locked.');
-  }
-}
-
-/**
- * Declares that a write touches these rescues too. Locks are taken in id order, so that writes
- * cannot deadlock: if one is missing, the write is rolled back and starts again with all of them.
- */
-export function involve({ revisions }: Write, rescueIds: string[]): void {
-  const missing = difference(rescueIds, [...revisions.keys()]);
-  if (missing.length > 0) throw new MoreLocksNeeded(missing);
-}
-
-/** Runs `work` as one transaction. It may run twice, so it must touch only the database. */
+/** Commits all of `work` or none. It may run more than once, so it must touch only the database. */
 export async function writeToRescue<Result>(
   caller: MemberCaller,
   work: (write: Write) => Promise<Result>,
-  rescueIds = [caller.rescueId],
 ): Promise<Result> {
   let mediaReleased = false;
-  try {
-    const result = await caller.db.transaction().execute(async (db) => {
-      const revisions: Write['revisions'] = new Map();
-      for (const id of rescueIds.toSorted()) revisions.set(id, await raiseRevision(db, id));
+  const result = await caller.queueWrite(caller.rescueId, async ({ db, revisions }) => {
+    // The caller was admitted before the lock, and may have been removed or demoted since.
+    const scope = { db, rescueId: caller.rescueId };
+    const actor = await findMember(scope, caller.member.uid);
+    if (!actor) throw noRescue();
+    if (caller.member.role === 'admin' && actor.role !== 'admin') {
+      throw new Refusal('unavailable', 'Your role has just changed. Try again.');
+    }
 
-      // The caller was admitted before the lock, and may have been removed or demoted since.
-      const scope = { db, rescueId: caller.rescueId };
-      const actor = await findMember(scope, caller.member.uid);
-      if (!actor) throw noRescue();
-      if (caller.member.role === 'admin' && actor.role !== 'admin') {
-        throw new Refusal('unavailable', 'Your role has just changed. Try again.');
-      }
-
-      const now = thisInstant();
-      return work({
-        ...caller,
-        db,
-        revisions,
-        context: { actor, now, latestDay: latestDayOnEarth(now), newId: randomUUID },
-        releaseMedia(keys) {
-          mediaReleased = true;
-          return setMediaRemoval(scope, keys, now);
-        },
-      });
+    const now = thisInstant();
+    return work({
+      ...caller,
+      db,
+      revisions,
+      context: { actor, now, latestDay: latestDayOnEarth(now), newId: randomUUID },
+      releaseMedia(keys) {
+        mediaReleased = true;
+        return setMediaRemoval(scope, keys, now);
+      },
     });
-    if (mediaReleased) await caller.sweepMedia();
-    return result;
-  } catch (error) {
-    if (!(error instanceof MoreLocksNeeded)) throw error;
-    return writeToRescue(caller, work, union(rescueIds, error.rescueIds));
-  }
+  });
+  if (mediaReleased) await caller.sweepMedia();
+  return result;
 }
 
 interface Change {
