@@ -1,5 +1,6 @@
 import { compareText, foldText, type Member, type Role } from '@dogear/domain';
 import type { NotNull } from 'kysely';
+import { prepared } from './prepared.ts';
 import { ownRows, type Scope } from './scope.ts';
 import type { Database, Tables } from './tables.ts';
 
@@ -56,8 +57,12 @@ const members = (scope: Scope) =>
     .select(['id as uid', 'rescueId', 'role', 'displayName'])
     .$narrowType<{ rescueId: NotNull; role: Role }>();
 
-export const findMember = (scope: Scope, uid: string): Promise<Member | undefined> =>
-  members(scope).where('id', '=', uid).executeTakeFirst();
+const selectMember = prepared((db, { rescueId, uid }: Pick<Member, 'rescueId' | 'uid'>) =>
+  members({ db, rescueId }).where('id', '=', uid),
+);
+
+export const findMember = async ({ db, rescueId }: Scope, uid: string) =>
+  (await selectMember(db, { rescueId, uid })).rows[0];
 
 export async function membersOf(scope: Scope): Promise<Member[]> {
   const found = await members(scope).orderBy('id').execute();

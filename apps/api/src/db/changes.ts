@@ -1,3 +1,4 @@
+import { prepared } from './prepared.ts';
 import { ownRows, type Scope } from './scope.ts';
 import type { Database, Tables } from './tables.ts';
 
@@ -13,12 +14,12 @@ export interface ChangeSpan {
   after?: ChangePosition;
 }
 
-export const saveChange = (db: Database, { rescueId, kind, id, ...change }: ChangeRow) =>
+export const saveChange = prepared((db, { rescueId, kind, id, ...change }: ChangeRow) =>
   db
     .insertInto('changes')
     .values({ rescueId, kind, id, ...change })
-    .onConflict((conflict) => conflict.columns(['rescueId', 'kind', 'id']).doUpdateSet(change))
-    .execute();
+    .onConflict((conflict) => conflict.columns(['rescueId', 'kind', 'id']).doUpdateSet(change)),
+);
 
 export function changesIn(scope: Scope, { since, upTo, after }: ChangeSpan, limit: number) {
   let changes = ownRows(scope, 'changes')

@@ -7,9 +7,10 @@ import {
   type DogSlot,
   type DogSummary,
 } from '@dogear/domain';
+import { prepared } from './prepared.ts';
 import { ownRowsById, saveOwnRow, type Scope } from './scope.ts';
 import { orderKey } from './stored-text.ts';
-import type { Database, Listing } from './tables.ts';
+import type { Database, Listing, Tables } from './tables.ts';
 
 export async function loadDogSlot(scope: Scope, dogId: string): Promise<DogSlot> {
   const [row] = await ownRowsById(scope, 'dogs', [dogId], ['listing', 'file']);
@@ -57,17 +58,19 @@ export const saveDogTombstone = (scope: Scope, id: string, listing: 'deleted' | 
     file: null,
   });
 
-/** Notes new records, documents and adopters as this dog's. */
-export async function claimParts(scope: Scope, dogId: string, ids: string[]): Promise<void> {
-  if (ids.length === 0) return;
-  const { numInsertedOrUpdatedRows } = await scope.db
+const insertPart = prepared((db, part: Tables['dogParts']) =>
+  db
     .insertInto('dogParts')
-    .values(ids.map((id) => ({ id, rescueId: scope.rescueId, dogId })))
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirst();
-  if (Number(numInsertedOrUpdatedRows) === ids.length) return;
-  const parts = await ownRowsById(scope, 'dogParts', ids, ['dogId']);
-  if (parts.some((part) => part.dogId !== dogId)) {
+    .values(part)
+    .onConflict((conflict) => conflict.doNothing()),
+);
+
+/** Notes a new record, document or adopter as this dog's. */
+export async function claimPart(scope: Scope, dogId: string, id: string): Promise<void> {
+  const { numAffectedRows } = await insertPart(scope.db, { id, rescueId: scope.rescueId, dogId });
+  if (numAffectedRows) return;
+  const [part] = await ownRowsById(scope, 'dogParts', [id], ['dogId']);
+  if (part?.dogId !== dogId) {
     throw new Refusal('conflict', "This id is already used in another dog's file. Use a new one.");
   }
 }

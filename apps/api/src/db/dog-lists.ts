@@ -43,12 +43,12 @@ export async function searchDogsJson(scope: Scope, { status, q = '', limit, offs
 
 const inNameOrder = (scope: Scope) => ownRows(scope, 'dogs').orderBy('nameOrder').orderBy('id');
 
-export async function draftsJson(scope: Scope): Promise<string> {
+export async function draftsJson(scope: Scope): Promise<string[]> {
   const rows = await inNameOrder(scope).select('dog').where('listing', '=', 'draft').execute();
   return jsonArray(rows.map(({ dog }) => dog));
 }
 
-export async function partnerViewsJson(scope: Scope): Promise<string> {
+export async function partnerViewsJson(scope: Scope): Promise<string[]> {
   const rows = await inNameOrder(scope)
     .select('partnerView')
     .where('partnerView', 'is not', null)
@@ -73,5 +73,5 @@ export async function alertSourcesOf(scope: Scope): Promise<AlertSource[]> {
     .select('alertSource')
     .where('alertSource', 'is not', null)
     .execute();
-  return JSON.parse(jsonArray(rows.map(({ alertSource }) => alertSource)));
+  return JSON.parse(jsonArray(rows.map(({ alertSource }) => alertSource)).join(''));
 }

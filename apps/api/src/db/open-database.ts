@@ -2,8 +2,16 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import type Sqlite from 'better-sqlite3';
 import { noop } from 'es-toolkit/function';
-import { Kysely, PostgresDialect, SqliteDialect, type SqliteDatabase } from 'kysely';
+import {
+  Kysely,
+  PostgresDialect,
+  SqliteDialect,
+  type PostgresPool,
+  type PostgresPoolClient,
+  type SqliteDatabase,
+} from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { statementNames } from './prepared.ts';
 import type { Database } from './tables.ts';
 
 export const embeddedDatabasePath = (dataDir: string) => join(dataDir, 'dogear.sqlite');
@@ -39,11 +47,20 @@ async function openEmbedded(dataDir: string): Promise<SqliteDatabase> {
   };
 }
 
-async function openPool(connectionString: string) {
+async function openPool(connectionString: string): Promise<PostgresPool> {
   const { Pool } = await import('pg');
   const pool = new Pool({ connectionString, connectionTimeoutMillis: 10_000, keepAlive: true });
   // A lost connection fails its query, and the pool replaces it. Unheard, it would end the process.
-  return pool.on('error', noop).on('connect', (client) => client.on('error', noop));
+  pool.on('error', noop).on('connect', (client) => client.on('error', noop));
+  return {
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values: unknown[]) =>
+        client.query({ text, values, name: statementNames.get(text) });
+      return { query, release: client.release } as unknown as PostgresPoolClient;
+    },
+    end: () => pool.end(),
+  };
 }
 
 /** PostgreSQL if there is a `databaseUrl`, else the embedded database. It connects on first use. */

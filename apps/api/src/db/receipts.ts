@@ -1,16 +1,18 @@
+import { prepared } from './prepared.ts';
 import type { Database, Tables } from './tables.ts';
 
 export type ReceiptKey = Omit<Tables['receipts'], 'outcome'>;
 
-/** False if the key is already used. A twin request still in flight is waited for. */
-export async function claimReceipt(db: Database, key: ReceiptKey): Promise<boolean> {
-  const { numInsertedOrUpdatedRows } = await db
+const insertReceipt = prepared((db, key: ReceiptKey) =>
+  db
     .insertInto('receipts')
     .values({ ...key, outcome: '{}' })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirst();
-  return Boolean(numInsertedOrUpdatedRows);
-}
+    .onConflict((conflict) => conflict.doNothing()),
+);
+
+/** False if the key is already used. A twin request still in flight is waited for. */
+export const claimReceipt = async (db: Database, key: ReceiptKey) =>
+  Boolean((await insertReceipt(db, key)).numAffectedRows);
 
 export const saveOutcome = (db: Database, key: ReceiptKey, outcome: object) =>
   db

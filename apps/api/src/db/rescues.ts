@@ -1,4 +1,5 @@
 import { foldText, type Rescue } from '@dogear/domain';
+import { prepared } from './prepared.ts';
 import type { Scope } from './scope.ts';
 import { contains, type PageWanted } from './stored-text.ts';
 import type { Database, Tables } from './tables.ts';
@@ -25,23 +26,27 @@ export const updateRescueRow = (db: Database, id: string, changes: Partial<Table
 export const deleteRescueRow = ({ db, rescueId }: Scope) =>
   db.deleteFrom('rescues').where('id', '=', rescueId).execute();
 
-/** Locks a rescue until the transaction ends. Undefined if there is no such rescue. */
-export async function raiseRevision(db: Database, id: string): Promise<number | undefined> {
-  const raised = await db
+const updateRevision = prepared((db, { id }: { id: string }) =>
+  db
     .updateTable('rescues')
     .set((row) => ({ revision: row('revision', '+', row.lit(1)) }))
     .where('id', '=', id)
-    .returning('revision')
-    .executeTakeFirst();
-  return raised?.revision;
-}
+    .returning('revision'),
+);
 
-export const revisionsOf = ({ db, rescueId }: Scope) =>
+/** Locks a rescue until the transaction ends. Undefined if there is no such rescue. */
+export const raiseRevision = async (db: Database, id: string) =>
+  (await updateRevision(db, { id })).rows[0]?.revision;
+
+const selectRevisions = prepared((db, { id }: { id: string }) =>
   db
     .selectFrom(['rescues', 'installation'])
     .select(['epoch', 'revision', 'teamRevision'])
-    .where('rescues.id', '=', rescueId)
-    .executeTakeFirst();
+    .where('rescues.id', '=', id),
+);
+
+export const revisionsOf = async ({ db, rescueId }: Scope) =>
+  (await selectRevisions(db, { id: rescueId })).rows[0];
 
 export interface DirectorySearch extends PageWanted {
   q?: string;

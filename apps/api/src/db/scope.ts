@@ -1,5 +1,7 @@
 import { Refusal } from '@dogear/domain';
+import { mapValues } from 'es-toolkit/object';
 import type { SelectQueryBuilder } from 'kysely';
+import { prepared } from './prepared.ts';
 import type { Database, Tables } from './tables.ts';
 
 /** The database as one rescue may see it. Its rows are reached only through this file. */
@@ -18,6 +20,16 @@ export function ownRows<Table extends Owned>({ db, rescueId }: Scope, table: Tab
   return query as SelectQueryBuilder<Tables, Table, object>;
 }
 
+const selectRows = (db: Database, ids: string[], table: Owned, columns: string[]) =>
+  db
+    .selectFrom(table)
+    .select(['rescueId', ...columns.map((column) => db.dynamic.ref(column))])
+    .where('id', 'in', ids);
+
+const selectRow = prepared((db, { id }: { id: string }, table: Owned, columns: string[]) =>
+  selectRows(db, [id], table, columns),
+);
+
 /** The rows with these ids. If one is another rescue's, the request is refused. */
 export async function ownRowsById<Table extends Owned, Column extends keyof Tables[Table] & string>(
   { db, rescueId }: Scope,
@@ -25,34 +37,40 @@ export async function ownRowsById<Table extends Owned, Column extends keyof Tabl
   ids: string[],
   columns: Column[],
 ): Promise<Pick<Tables[Table], Column>[]> {
-  if (ids.length === 0) return [];
-  const rows = await db
-    .selectFrom(table as Owned)
-    .select(['rescueId', ...columns.map((column) => db.dynamic.ref(column))])
-    .where('id', 'in', ids)
-    .execute();
+  const [id] = ids;
+  if (id === undefined) return [];
+  const rows =
+    ids.length === 1
+      ? (await selectRow(db, { id }, table, columns)).rows
+      : await selectRows(db, ids, table, columns).execute();
   const claimed = rows.filter((row) => row.rescueId !== null);
   if (claimed.some((row) => row.rescueId !== rescueId)) throw notYours();
   return claimed as unknown as Pick<Tables[Table], Column>[];
 }
 
-/** Saves a dog or a foster. Two rescues that race for one id hold no common lock, hence the guard. */
+/** Two rescues that race for one id hold no common lock, hence the guard. */
+const upsertRow = prepared((db, { id, rescueId, ...columns }: Tables['dogs'], table: 'dogs') =>
+  db
+    .insertInto(table)
+    .values({ id, rescueId, ...columns })
+    .onConflict((conflict) =>
+      conflict
+        .column('id')
+        .doUpdateSet(({ ref }) =>
+          mapValues(columns, (_, name) => ref(`excluded.${name}`).$castTo<never>()),
+        )
+        .where(`${table}.rescueId`, '=', rescueId),
+    ),
+);
+
+/** Saves a dog or a foster. */
 export async function saveOwnRow<Table extends 'dogs' | 'fosters'>(
   { db, rescueId }: Scope,
   table: Table,
   id: string,
   columns: Omit<Tables[Table], 'id' | 'rescueId'>,
 ): Promise<void> {
-  const values = columns as unknown as Omit<Tables['dogs'], 'id' | 'rescueId'>;
-  const { numInsertedOrUpdatedRows } = await db
-    .insertInto(table as 'dogs')
-    .values({ ...values, id, rescueId })
-    .onConflict((conflict) =>
-      conflict
-        .column('id')
-        .doUpdateSet(values)
-        .where(db.dynamic.ref(`${table}.rescueId`), '=', rescueId),
-    )
-    .executeTakeFirst();
-  if (!numInsertedOrUpdatedRows) throw notYours();
+  const row = { id, rescueId, ...columns } as unknown as Tables['dogs'];
+  const { numAffectedRows } = await upsertRow(db, row, table as 'dogs');
+  if (!numAffectedRows) throw notYours();
 }

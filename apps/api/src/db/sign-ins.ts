@@ -1,15 +1,19 @@
+import { prepared } from './prepared.ts';
 import type { Database, Tables } from './tables.ts';
 
 export const insertSignIn = (db: Database, signIn: Tables['signIns']) =>
   db.insertInto('signIns').values(signIn).execute();
 
-export const findSignIn = (db: Database, id: string) =>
+const selectSignIn = prepared((db, { id }: { id: string }) =>
   db
     .selectFrom('signIns')
     .innerJoin('accounts', 'accounts.id', 'accountId')
     .select(['accountId as uid', 'email', 'displayName', 'rescueId', 'role', 'lastUsedAt'])
-    .where('signIns.id', '=', id)
-    .executeTakeFirst();
+    .where('signIns.id', '=', id),
+);
+
+export const findSignIn = async (db: Database, id: string) =>
+  (await selectSignIn(db, { id })).rows[0];
 
 export const touchSignIn = (db: Database, id: string, lastUsedAt: string) =>
   db.updateTable('signIns').set({ lastUsedAt }).where('id', '=', id).execute();

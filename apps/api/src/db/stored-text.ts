@@ -1,8 +1,12 @@
 import type { Slot } from '@dogear/domain';
 import { sql, type SqlBool } from 'kysely';
 
-/** Joins stored JSON into an array without parsing it. */
-export const jsonArray = (items: (string | null)[]) => `[${items.join(',')}]`;
+/** The pieces of an array of stored JSON, which is not parsed. */
+export const jsonArray = (items: (string | null)[]) => [
+  '[',
+  ...items.flatMap((item) => [',', item ?? 'null']).slice(1),
+  ']',
+];
 
 /** Reads a JSON column that is null once its thing is deleted, and undefined with no row. */
 export function slotOf<Item>(json: string | null | undefined): Slot<Item> {

@@ -40,9 +40,10 @@ async function readRequest({ body, query }: Endpoint, request: FastifyRequest) {
 function sendAnswer(endpoint: Endpoint, reply: FastifyReply, answer: unknown) {
   reply.code(statusOf(endpoint));
   if (!endpoint.answer) return reply.send();
-  const { json, total } = answer instanceof Encoded ? answer : new Encoded(JSON.stringify(answer));
-  if (total !== undefined) reply.header('X-Total-Count', total);
-  return reply.type('application/json; charset=utf-8').send(json);
+  reply.type('application/json; charset=utf-8');
+  if (!(answer instanceof Encoded)) return reply.send(JSON.stringify(answer));
+  if (answer.total !== undefined) reply.header('X-Total-Count', answer.total);
+  return reply.send(answer.bytes);
 }
 
 /** Every route of the domain's endpoint table. */
@@ -51,7 +52,9 @@ export async function endpointRoutes(app: FastifyInstance, { admit }: { admit: A
   await app.register(fastifyCompress, {
     encodings: ['gzip'],
     threshold: 16 * 1024,
-    zlibOptions: { level: 1, chunkSize: 128 * 1024 },
+    // Up to here it takes about a millisecond, which is less than a stream would add.
+    syncThreshold: 256 * 1024,
+    zlibOptions: { level: 1, chunkSize: 64 * 1024 },
     globalDecompression: false,
   });
   app.addContentTypeParser('*', { parseAs: 'string' }, parseJsonBody);

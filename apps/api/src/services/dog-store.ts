@@ -8,7 +8,7 @@ import {
   type DogSummary,
 } from '@dogear/domain';
 import { difference, uniq } from 'es-toolkit/array';
-import { claimParts, saveDogFile, saveDogTombstone } from '../db/dog-files.ts';
+import { claimPart, saveDogFile, saveDogTombstone } from '../db/dog-files.ts';
 import { runsCarrying } from '../db/runs.ts';
 import { objectKeysOf } from '../media/renditions.ts';
 import { reviseRuns } from './runs.ts';
@@ -49,7 +49,8 @@ export async function storeDog(write: Write, id: string, before: DogSlot, after:
   if (typeof after === 'object') {
     const summary = summarize(after);
     const json = await saveDogFile(write, after, summary);
-    await claimParts(write, id, difference(partIdsOf(after), partIdsOf(previous)));
+    const newParts = difference(partIdsOf(after), partIdsOf(previous));
+    for (const partId of newParts) await claimPart(write, id, partId);
     await noteChange(write, { kind: 'dog', id, json, priority: priorityOf(summary) });
   } else {
     await saveDogTombstone(write, id, after);

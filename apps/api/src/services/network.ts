@@ -95,7 +95,7 @@ export async function searchRescues({ query }: ParsedRequest<'searchRescues'>, s
   const { rescues, total } = await searchDirectory(scope, query);
   const partnerIds = await partnerIdsOf(scope);
   const listed = rescues.map((rescue) => listRescue(rescue, partnerIds.has(rescue.id)));
-  return new Encoded(JSON.stringify(listed), total);
+  return new Encoded([JSON.stringify(listed)], total);
 }
 
 /** The only way into another rescue's rows. What is read there must pass the domain's partner view. */

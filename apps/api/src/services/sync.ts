@@ -67,9 +67,8 @@ async function readPage(caller: MemberCaller, cursor?: string): Promise<Encoded>
   const files = new Map(dogs.map(({ id, file }) => [id, file]));
   const fostersJson = jsonArray(fosters.map(({ foster }) => foster));
   const filesJson = jsonArray(idsOf('dog').flatMap((id) => files.get(id) ?? []));
-  return new Encoded(
-    `${JSON.stringify(page).slice(0, -1)},"fosters":${fostersJson},"files":${filesJson}}`,
-  );
+  const opening = JSON.stringify(page).slice(0, -1);
+  return new Encoded([opening, ',"fosters":', ...fostersJson, ',"files":', ...filesJson, '}']);
 }
 
 export async function pull(caller: MemberCaller, cursor?: string): Promise<SyncPage | Encoded> {
