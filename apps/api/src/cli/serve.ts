@@ -1,5 +1,4 @@
 import type { AddressInfo } from 'node:net';
-import { noop } from 'es-toolkit';
 import { buildApp } from '../app.ts';
 import { createDailyBackups } from '../backup/daily-backups.ts';
 import { upgradeDatabase } from '../backup/upgrade.ts';
@@ -47,8 +46,7 @@ export async function serve(settings: Settings, webRoot?: string): Promise<void>
     https,
     trustProxy: settings.behindTlsProxy && nearestProxy,
     requestsPerMinute: settings.requestsPerMinute,
-    // A log that goes to a full disk loses lines, and must not end the server.
-    logger: { level: settings.logLevel, stream: process.stdout.on('error', noop) },
+    logger: { level: settings.logLevel, stream: process.stdout },
     backupStatus: dailyBackups.status,
     version,
   });

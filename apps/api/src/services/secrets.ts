@@ -1,9 +1,9 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash as digest, randomBytes } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 
-/** OWASP's setting for Argon2id, which is the library's default algorithm. */
-const ARGON2 = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
+/** Of OWASP's equally strong settings for Argon2id, the library's default, the least in memory. */
+const ARGON2 = { memoryCost: 7_168, timeCost: 5, parallelism: 1 };
 /** No 0, O, 1 or I: codes are read aloud and typed on phones. */
 const CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 const CHARACTERS_PER_CODE = 10;
@@ -22,7 +22,7 @@ export async function isPasswordOf(
   return false;
 }
 
-const sha256 = (parts: string[]) => createHash('sha256').update(parts.join('\n')).digest();
+const sha256 = (parts: string[]) => digest('sha256', parts.join('\n'), 'buffer');
 
 /** For secrets that are random already, which need no slow hash. */
 export const digestOf = (...parts: string[]) => sha256(parts).toString('base64url');

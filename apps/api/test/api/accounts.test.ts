@@ -19,7 +19,7 @@ test('passwords are stored as Argon2id, and tokens and reset codes as hashes', a
   const key = { 'Idempotency-Key': 'one' };
   const { code } = await admin.must(`POST /members/${member.uid}/reset-code`, undefined, key);
   const stored = await everythingStored(server);
-  expect(stored).toContain('$argon2id$v=19$m=19456,t=2,p=1$');
+  expect(stored).toContain('$argon2id$v=19$m=7168,t=5,p=1$');
   for (const secret of [admin.password, admin.token, code]) expect(stored).not.toContain(secret);
 });
 
