@@ -8,7 +8,8 @@ import { nothingHere } from './errors.ts';
 const HASHED_NAME = /[.-][\da-f]{32}(@\dx)?\.\w+$/;
 
 async function webFiles(app: FastifyInstance, { webRoot }: { webRoot: string }) {
-  await app.register(fastifyCompress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  // Brotli would save a twentieth of the bytes, and take 25 MB of memory to do it.
+  await app.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(fastifyStatic, {
     root: resolve(webRoot),
     dotfiles: 'ignore',
