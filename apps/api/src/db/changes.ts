@@ -1,6 +1,6 @@
 import { prepared } from './prepared.ts';
 import { ownRows, type Scope } from './scope.ts';
-import type { Database, Tables } from './tables.ts';
+import type { Tables } from './tables.ts';
 
 type ChangeRow = Tables['changes'];
 
