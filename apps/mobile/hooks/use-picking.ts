@@ -16,7 +16,7 @@ export interface PickingOptions {
   onClose: () => void;
 }
 
-const IDLE = { preparing: 0, added: 0, problems: [] as string[] };
+const IDLE = { choosing: false, preparing: 0, added: 0, problems: [] as string[] };
 
 /** Takes pictures from the camera or the library, and closes unless there is something to explain. */
 export function usePicking({ target, onlyOne, onClose }: PickingOptions) {
@@ -28,9 +28,13 @@ export function usePicking({ target, onlyOne, onClose }: PickingOptions) {
   });
 
   async function pick(origin: PictureOrigin) {
+    setProgress({ ...progress, choosing: true });
     // A browser opens its picker only straight from the tap, so nothing is awaited before it.
     const [, files] = await Promise.all([notePickTarget(target), pickFrom(origin, !onlyOne)]);
-    if (files === 'denied' || files.length === 0) return checkAccess();
+    if (files === 'denied' || files.length === 0) {
+      setProgress({ ...progress, choosing: false });
+      return checkAccess();
+    }
     setProgress({ ...IDLE, preparing: files.length });
     const { addedIds, refusals } = await takeIn(rescue, target, files);
     if (addedIds[0]) onlyOne?.(addedIds[0]);

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppDialog } from '@/components/ui/AppDialog';
 import { Callout } from '@/components/ui/Callout';
+import { COVERS_SYSTEM_SCREENS } from '@/components/ui/DialogLayer';
 import { Spinner } from '@/components/ui/Signpost';
 import { usePicking, type PickingOptions } from '@/hooks/use-picking';
 import { t } from '@/lib/i18n';
@@ -18,9 +19,9 @@ interface AddPictureDialogProps extends PickingOptions {
 
 const ICONS = { camera: 'camera-outline', library: 'image-multiple-outline' } as const;
 
-/** It stays open under the picker, which iOS cannot present while a dialog is closing. */
 export function AddPictureDialog({ title, children, ...options }: AddPictureDialogProps) {
-  const { pick, denied, preparing, added, problems } = usePicking(options);
+  const { pick, denied, choosing, preparing, added, problems } = usePicking(options);
+  if (choosing && COVERS_SYSTEM_SCREENS) return null;
   if (preparing > 0) {
     const body = t('pictures.preparing', { count: preparing });
     return (

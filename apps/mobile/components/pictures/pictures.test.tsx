@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { openSettings } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
+import { FullWindowOverlay } from 'react-native-screens';
 import { rootNavigation } from '@/lib/routes/routes';
 import { fakeRescue, tap } from '@/test/launch';
 // Compiled here, where no test's time limit is running.
@@ -38,6 +39,19 @@ test('acceptance check 11: with the camera denied, Add photo explains and the li
   expect(await screen.findByRole('button', { name: 'Photo 1 of 2' })).toBeOnTheScreen();
   await rescue.expectStored('photo', 'photo');
   expect(picker.launchCameraAsync).not.toHaveBeenCalled();
+});
+
+test('no dialog covers the picker, and the dialog is there when nothing was picked', async () => {
+  let closePicker;
+  picker.launchImageLibraryAsync.mockReturnValue(new Promise((resolve) => (closePicker = resolve)));
+  await openBiscuit();
+  await tap('Add photo');
+  await tap('Choose from library');
+  await waitFor(() => expect(picker.launchImageLibraryAsync).toHaveBeenCalled());
+  expect(screen.UNSAFE_queryAllByType(FullWindowOverlay)).toHaveLength(0);
+
+  await act(async () => closePicker({ canceled: true, assets: null }));
+  expect(await screen.findByRole('button', { name: 'Take a photo' })).toBeOnTheScreen();
 });
 
 test('with the library denied, a link leads to Settings and the camera works', async () => {

@@ -1,7 +1,8 @@
 import { Picker } from '@react-native-picker/picker';
 import { fireEvent, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
-import { Modal, Platform } from 'react-native';
+import { Platform } from 'react-native';
+import { Dialog } from 'react-native-paper';
 import { fakeRescue, tap, type } from '@/test/launch';
 
 const openFosters = () => tap(/^Fosters/, Platform.OS === 'ios' ? 'button' : 'tab');
@@ -13,7 +14,7 @@ async function openAdopterForm() {
 }
 
 const tapInDialog = (name) =>
-  fireEventAsync.press(within(screen.UNSAFE_getByType(Modal)).getByRole('button', { name }));
+  fireEventAsync.press(within(screen.UNSAFE_getByType(Dialog)).getByRole('button', { name }));
 
 async function pickStatus(status) {
   // iOS turns a wheel in a dialog, where Android drops a list down.

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { t } from '@/lib/i18n';
-import { corner, size, space } from '@/theme/tokens';
+import { corner, space } from '@/theme/tokens';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
 import { AppText } from './AppText';
 import { ButtonRow } from './ButtonRow';
+import { DialogLayer } from './DialogLayer';
 
 export interface AppDialogProps {
   title: string;
@@ -19,7 +20,7 @@ export interface AppDialogProps {
   children?: ReactNode;
 }
 
-/** A dialog, shown for as long as it is mounted. The modal around Paper's keeps the focus inside. */
+/** A dialog, shown for as long as it is mounted. */
 export function AppDialog({
   title,
   body,
@@ -30,56 +31,43 @@ export function AppDialog({
   children,
 }: AppDialogProps) {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={styles.fill}>
-          {/* A stray tap beside a dialog with a form in it must not drop what was typed. */}
-          <Dialog visible dismissable={!confirm} onDismiss={onClose} style={styles.dialog}>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              style={styles.scroll}
-              contentContainerStyle={styles.content}
-            >
-              {/* A browser focuses this, and not the first field, which would raise the keyboard. */}
-              <View tabIndex={-1} style={styles.heading}>
-                <AppText kind="title" heading={2}>
-                  {title}
+    <DialogLayer label={title} onClose={onClose}>
+      {(bounds) => (
+        // A stray tap beside a dialog with a form in it must not drop what was typed.
+        <Dialog visible dismissable={!confirm} onDismiss={onClose} style={[styles.dialog, bounds]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroll}
+            contentContainerStyle={styles.content}
+          >
+            {/* A browser focuses this, and not the first field, which would raise the keyboard. */}
+            <View tabIndex={-1} style={styles.heading}>
+              <AppText kind="title" heading={2}>
+                {title}
+              </AppText>
+              {body ? (
+                <AppText kind="detail" tone="muted">
+                  {body}
                 </AppText>
-                {body ? (
-                  <AppText kind="detail" tone="muted">
-                    {body}
-                  </AppText>
-                ) : null}
-              </View>
-              {children ? <View style={!flush && styles.padded}>{children}</View> : null}
-            </ScrollView>
-            <View style={styles.buttons}>
-              <ButtonRow>
-                {cancelLabel !== null && <ActionButton label={cancelLabel} onPress={onClose} />}
-                {confirm && <ActionButton look="filled" {...confirm} />}
-              </ButtonRow>
+              ) : null}
             </View>
-          </Dialog>
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+            {children ? <View style={!flush && styles.padded}>{children}</View> : null}
+          </ScrollView>
+          <View style={styles.buttons}>
+            <ButtonRow>
+              {cancelLabel !== null && <ActionButton label={cancelLabel} onPress={onClose} />}
+              {confirm && <ActionButton look="filled" {...confirm} />}
+            </ButtonRow>
+          </View>
+        </Dialog>
+      )}
+    </DialogLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   dialog: {
     alignSelf: 'center',
-    width: '92%',
-    maxWidth: size.dialog,
-    maxHeight: '90%',
     marginHorizontal: 0,
     marginVertical: 0,
     borderRadius: corner.dialog,

@@ -1,11 +1,6 @@
-import { delay } from 'es-toolkit/promise';
 import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
-import { Platform } from 'react-native';
 import type { PickedFile, PictureOrigin } from './picked-file';
-
-// iOS answers while its picker is still sliding away, and a dialog closed under it then would stick.
-const PICKER_LEAVES_MS = Platform.OS === 'ios' ? 600 : 0;
 
 const pickers = {
   camera: {
@@ -47,7 +42,6 @@ export async function pickFrom(
     allowsMultipleSelection: several,
     orderedSelection: several,
   });
-  await delay(PICKER_LEAVES_MS);
   return assets?.map(toPickedFile) ?? [];
 }
 
