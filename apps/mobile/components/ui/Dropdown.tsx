@@ -1,15 +1,14 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { DropdownFace, type DropdownProps } from './DropdownFace';
 
-/** The platform's own picker, unseen, over a face that looks like the app's other fields. */
+/** The platform's own picker, under a face that looks like the app's other fields. */
 export function Dropdown<Value extends string>(props: DropdownProps<Value>) {
   const { label, choices, value, onChange } = props;
   const [focused, setFocused] = useState(false);
   return (
     <View>
-      <DropdownFace {...props} focused={focused} />
       <Picker
         aria-label={label}
         accessibilityLabel={label}
@@ -24,10 +23,12 @@ export function Dropdown<Value extends string>(props: DropdownProps<Value>) {
           <Picker.Item key={choice.value} {...choice} />
         ))}
       </Picker>
+      <DropdownFace {...props} focused={focused} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  unseen: { opacity: 0, width: '100%', height: '100%', fontSize: 17 },
+  // TalkBack skips a transparent view. A browser would draw its own frame around the face.
+  unseen: { opacity: Platform.OS === 'web' ? 0 : 1, width: '100%', height: '100%', fontSize: 17 },
 });

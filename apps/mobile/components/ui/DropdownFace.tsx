@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderWidth: 1,
     borderRadius: corner.field,
+    pointerEvents: 'none',
   },
   value: { flex: 1 },
 });
