@@ -8,6 +8,7 @@ import { isCutShort } from './cut-short';
 import { dropPicture, viewableUri } from './kept-pictures';
 import { pickFrom } from './picker';
 import { clearPictureCache } from './picture-cache';
+import { printableUri } from './re-encode';
 import { takeIn } from './take-in';
 
 const serverUrl = 'https://dogear.example.org';
@@ -115,6 +116,14 @@ describe('printing', () => {
     await clearPictureCache();
     for (const wipe of wipes) expect(wipe).toHaveBeenCalled();
     expect(pdf.exists).toBe(false);
+  });
+
+  test('leaves no copy of the photo in the cache folder', async () => {
+    const { uri } = pickedAsset('IMG_1.HEIC');
+    const cached = () => Paths.cache.list().map((item) => item.uri);
+    const before = cached();
+    expect(await printableUri({ uri })).toMatch(/^data:image\/jpeg;base64,./);
+    expect(cached()).toEqual(before);
   });
 
   test('takes a closed print sheet for no failure, and a failed job for one', async () => {

@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { JPEG_QUALITY, uploadSize } from './picked-file';
@@ -23,5 +24,7 @@ export const reEncode = async (uri: string) => (await toJpeg(uri, false)).uri;
 /** An address that a printed page can show. On iOS that rules out files. */
 export async function printableUri(source: PictureSource): Promise<string> {
   const image = await Image.loadAsync(source, { maxWidth: PRINTED_SIDE, maxHeight: PRINTED_SIDE });
-  return `data:image/jpeg;base64,${(await toJpeg(image, true)).base64}`;
+  const { uri, base64 } = await toJpeg(image, true);
+  new File(uri).delete();
+  return `data:image/jpeg;base64,${base64}`;
 }
