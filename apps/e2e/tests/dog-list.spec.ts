@@ -1,4 +1,4 @@
-import { button, chip, heading, openTab, signIn, text } from '../support/app.ts';
+import { button, chip, field, heading, openTab, signIn, text } from '../support/app.ts';
 import { expect, test } from '../support/test.ts';
 import { viewports } from '../support/viewports.ts';
 
@@ -62,3 +62,25 @@ for (const shape of ['tablet', 'uprightTablet'] as const) {
     expect(name.x).toBeGreaterThan(row.x + row.width);
   });
 }
+
+test('a tablet turned narrow keeps the open dog, and a note being typed', async ({
+  page,
+  admin,
+}) => {
+  await admin.addDog({ name: 'Biscuit' });
+  await page.setViewportSize({ width: 1133, height: 744 });
+  await signIn(page, admin);
+  await openTab(page, 'Dogs');
+  await button(page, /^Biscuit/).click();
+  await button(page, 'More actions').click();
+  await button(page, 'Close file').click();
+  await field(page, 'Note').fill('Went home with her owner');
+
+  await page.setViewportSize({ width: 744, height: 1133 });
+  await expect(page.getByRole('searchbox')).toBeHidden();
+  await expect(field(page, 'Note')).toHaveValue('Went home with her owner');
+  await field(page, 'Note').clear();
+  await button(page, 'Cancel').click();
+  await button(page, 'Back').click();
+  await expect(button(page, /^Biscuit On Hold/)).toBeVisible();
+});

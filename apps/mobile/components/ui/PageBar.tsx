@@ -5,7 +5,7 @@ import { t } from '@/lib/i18n';
 import { size, space } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { GlyphButton } from './GlyphButton';
-import { InDetailPane } from './SplitPanes';
+import { DetailPane } from './SplitPanes';
 
 interface PageBarProps {
   title?: string;
@@ -17,7 +17,7 @@ interface PageBarProps {
 /** The top of a page that was opened from another. Unlike a native header, its title wraps. */
 export function PageBar({ title, actions, closeLabel }: PageBarProps) {
   const stack = useStack();
-  const besideList = useContext(InDetailPane);
+  const { besideList, onBack = stack.goBack } = useContext(DetailPane);
   return (
     <View style={styles.bar}>
       <View style={styles.side}>
@@ -25,7 +25,7 @@ export function PageBar({ title, actions, closeLabel }: PageBarProps) {
           <GlyphButton
             icon={closeLabel ? 'close' : 'chevron-left'}
             label={closeLabel ?? t('common.back')}
-            onPress={() => stack.goBack()}
+            onPress={() => onBack()}
           />
         )}
       </View>

@@ -4,25 +4,32 @@ import { useIsWide } from '@/hooks/use-is-wide';
 import { usePalette } from '@/hooks/use-palette';
 import { size } from '@/theme/tokens';
 
-export const InDetailPane = createContext(false);
+/** Tells the page in a detail pane whether its list is beside it, and if not how to go back there. */
+export const DetailPane = createContext<{ besideList: boolean; onBack?: () => void }>({
+  besideList: false,
+});
 
 interface SplitPanesProps {
   list: ReactNode;
   detail: ReactNode;
   /** Stands in the detail's place until something is chosen. */
   unchosen: ReactNode;
+  onCloseDetail: () => void;
 }
 
-/** A list, and on a tablet its open item beside it. */
-export function SplitPanes({ list, detail, unchosen }: SplitPanesProps) {
+/** A list, and on a tablet its open item beside it. Turned narrow, the item stays and covers the list. */
+export function SplitPanes({ list, detail, unchosen, onCloseDetail }: SplitPanesProps) {
   const wide = useIsWide();
   const borderColor = usePalette().hairline;
+  const narrowList = detail ? styles.covered : styles.whole;
   return (
     <View style={styles.panes}>
-      <View style={wide ? [styles.list, { borderColor }] : styles.whole}>{list}</View>
-      {wide && (
+      <View style={wide ? [styles.list, { borderColor }] : narrowList}>{list}</View>
+      {(wide || Boolean(detail)) && (
         <View style={styles.whole}>
-          <InDetailPane value>{detail || unchosen}</InDetailPane>
+          <DetailPane value={{ besideList: wide, onBack: onCloseDetail }}>
+            {detail || unchosen}
+          </DetailPane>
         </View>
       )}
     </View>
@@ -32,5 +39,6 @@ export function SplitPanes({ list, detail, unchosen }: SplitPanesProps) {
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   list: { width: '36%', minWidth: size.listPane, borderRightWidth: StyleSheet.hairlineWidth },
+  covered: { display: 'none' },
   whole: { flex: 1, justifyContent: 'center' },
 });

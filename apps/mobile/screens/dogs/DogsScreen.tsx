@@ -19,6 +19,7 @@ export function DogsScreen({ route, navigation }: BottomTabScreenProps<TabRoutes
         />
       }
       detail={dogId && <DogPage dogId={dogId} />}
+      onCloseDetail={() => navigation.setParams({ dogId: undefined })}
       unchosen={
         <Signpost icon="dog" title={t('dogs.list.choose')} body={t('dogs.list.chooseBody')} />
       }

@@ -13,6 +13,7 @@ export function FostersScreen({ route, navigation }: BottomTabScreenProps<TabRou
     <SplitPanes
       list={<FosterList openFosterId={fosterId} />}
       detail={fosterId && <FosterPage key={fosterId} fosterId={fosterId} onDeleted={closeFoster} />}
+      onCloseDetail={closeFoster}
       unchosen={
         <Signpost icon="home-heart" title={t('fosters.choose')} body={t('fosters.chooseBody')} />
       }

@@ -6,12 +6,13 @@ import { SplitPanes } from '@/components/ui/SplitPanes';
 import { t } from '@/lib/i18n';
 import type { TabRoutes } from '@/lib/routes/routes';
 
-export function NetworkScreen({ route }: BottomTabScreenProps<TabRoutes, 'Network'>) {
+export function NetworkScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, 'Network'>) {
   const rescueId = route.params?.rescueId;
   return (
     <SplitPanes
       list={<RescueDirectory openRescueId={rescueId} />}
       detail={rescueId && <PartnerPage key={rescueId} rescueId={rescueId} />}
+      onCloseDetail={() => navigation.setParams({ rescueId: undefined })}
       unchosen={
         <Signpost
           icon="account-group-outline"

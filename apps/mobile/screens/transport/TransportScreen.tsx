@@ -6,12 +6,16 @@ import { SplitPanes } from '@/components/ui/SplitPanes';
 import { t } from '@/lib/i18n';
 import type { TabRoutes } from '@/lib/routes/routes';
 
-export function TransportScreen({ route }: BottomTabScreenProps<TabRoutes, 'Transport'>) {
+export function TransportScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabRoutes, 'Transport'>) {
   const runId = route.params?.runId;
   return (
     <SplitPanes
       list={<RunList openRunId={runId} />}
       detail={runId && <RunPage key={runId} runId={runId} />}
+      onCloseDetail={() => navigation.setParams({ runId: undefined })}
       unchosen={
         <Signpost
           icon="truck-outline"
