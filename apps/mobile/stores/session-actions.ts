@@ -1,9 +1,11 @@
 import { openLocalRescue, type RescueEvent } from '@dogear/client';
 import { parseOrRefuse, Refusal, type Account, type DogearApi } from '@dogear/domain';
+import { partition } from 'es-toolkit/array';
 import { attemptAsync } from 'es-toolkit/util';
 import { Platform } from 'react-native';
 import { queryClient } from '@/lib/api/query-client';
 import { serverAddressSchema } from '@/lib/api/server-address';
+import { spellUnsentWork } from '@/lib/changes/unsent';
 import { device } from '@/lib/device/device';
 import { claimSoleUse } from '@/lib/device/sole-use';
 import { tokenVault } from '@/lib/device/token-vault';
@@ -12,7 +14,7 @@ import { toastProblem } from '@/lib/feedback/toast';
 import { t } from '@/lib/i18n';
 import { clearPictureCache } from '@/lib/pictures/picture-cache';
 import { announce } from './announcements';
-import { serverApi, useSession, type Session } from './session';
+import { serverApi, storedAccounts, useSession, type Session } from './session';
 
 const STORED_SESSION = 'session';
 
@@ -31,8 +33,9 @@ async function openCopy({ uid, displayName, rescueId, role }: Account, token: st
 }
 
 async function remember(next: Pick<Session, 'account'> & Partial<Session>): Promise<void> {
-  const { serverUrl, account } = { ...session(), ...next };
-  await device.storage.setMany([[STORED_SESSION, JSON.stringify({ serverUrl, account })]]);
+  const { serverUrl, account, leftBehind } = { ...session(), ...next };
+  const stored = JSON.stringify({ serverUrl, account, leftBehind });
+  await device.storage.setMany([[STORED_SESSION, stored]]);
   useSession.setState(next);
 }
 
@@ -58,11 +61,16 @@ export async function resumeSession(): Promise<void> {
       device.storage.getMany([STORED_SESSION]),
       tokenVault.read(),
     ]);
-    const { account = null, serverUrl = session().serverUrl }: Partial<Session> = JSON.parse(
-      stored ?? '{}',
-    );
-    useSession.setState({ serverUrl });
+    const {
+      account = null,
+      leftBehind = [],
+      serverUrl = session().serverUrl,
+    }: Partial<Session> = JSON.parse(stored ?? '{}');
+    useSession.setState({ serverUrl, leftBehind });
     const rescue = account && token ? await openCopy(account, token) : null;
+    // A form that is open in a tab taking back would close if its dog's file went missing.
+    const shownIds = session().rescue?.store.getState().files.keys() ?? [];
+    await Promise.all([...shownIds].map((dogId) => rescue?.loadStoredFile(dogId)));
     // iOS keeps the keychain when the app is deleted, so a token counts only with its account.
     useSession.setState({ account, token: account && token, rescue });
   });
@@ -76,12 +84,18 @@ export const chooseServer = (serverUrl: string) =>
 export async function enter(token = session().token): Promise<void> {
   if (!token) return;
   const account = await serverApi(token).call('me', {});
-  const earlier = session().account;
-  if (earlier?.uid === account.uid && earlier.rescueId !== account.rescueId) {
-    await wipe(await openCopy(earlier, token));
-  }
+  const lapsed = session().account;
+  const [[earlier], others] = partition(
+    storedAccounts(session()),
+    ({ uid }) => uid === account.uid,
+  );
+  if (earlier && earlier.rescueId !== account.rescueId) await wipe(await openCopy(earlier, token));
+  if (lapsed?.uid !== account.uid) queryClient.clear();
+  const leftBehind = others.filter(({ rescueId }) => rescueId);
   await tokenVault.keep(token);
-  await remember({ account, token, rescue: await openCopy(account, token) });
+  await remember({ account, leftBehind, token, rescue: await openCopy(account, token) });
+  if (lapsed && leftBehind.includes(lapsed))
+    toastProblem(t('account.stored.kept', { email: lapsed.email }));
 }
 
 /** Signs in by any call that answers with a token. */
@@ -121,4 +135,21 @@ export async function signOut(): Promise<void> {
   // While an account is being deleted, a refused pull may have closed the copy already.
   await wipe(rescue ?? (account && (await openCopy(account, null))));
   await remember({ account: null });
+}
+
+/** What an account that is not signed in has on this device and nowhere else, in words. */
+export async function unsentWorkOf(lapsed: Account): Promise<string> {
+  const rescue = await openCopy(lapsed, null);
+  await rescue?.close();
+  return rescue ? spellUnsentWork(rescue.store.getState()) : '';
+}
+
+/** Wipes an account that is not signed in, and may never be again. Ask before calling it. */
+export async function removeStoredAccount(lapsed: Account): Promise<void> {
+  await wipe(await openCopy(lapsed, null));
+  const { account, leftBehind } = session();
+  await remember({
+    account: account?.uid === lapsed.uid ? null : account,
+    leftBehind: leftBehind.filter(({ uid }) => uid !== lapsed.uid),
+  });
 }

@@ -15,6 +15,8 @@ export interface Session {
   token: string | null;
   /** It outlives a token that the server stopped accepting, so that Sign in can offer it again. */
   account: Account | null;
+  /** Accounts whose sign-in lapsed before another's began. Their copies are still on the device. */
+  leftBehind: Account[];
   rescue: LocalRescue | null;
 }
 
@@ -26,6 +28,7 @@ export const useSession = create<Session>(() => ({
   serverUrl: defaultServerUrl,
   token: null,
   account: null,
+  leftBehind: [],
   rescue: null,
 }));
 
@@ -34,3 +37,7 @@ export function serverApi(token = useSession.getState().token) {
   const { connect, serverUrl } = useSession.getState();
   return connect({ serverUrl, token: () => token });
 }
+
+/** Every account that has something on this device. */
+export const storedAccounts = ({ account, leftBehind }: Session) =>
+  account ? [account, ...leftBehind] : leftBehind;

@@ -2,6 +2,7 @@ import { credentialsSchema } from '@dogear/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ServerDialog } from '@/components/account/ServerDialog';
+import { StoredAccounts } from '@/components/account/StoredAccounts';
 import { Wordmark } from '@/components/account/Wordmark';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
@@ -70,6 +71,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
             onPress={() => setChoosingServer(true)}
           />
         </View>
+        <StoredAccounts />
       </View>
       {choosingServer && <ServerDialog onClose={() => setChoosingServer(false)} />}
     </Page>
