@@ -1,10 +1,10 @@
 import { draftStanding, type LocalRescue } from '@dogear/client';
 import { answersOfFinish, sameSourceAnswers, startingAnswers, type Dog } from '@dogear/domain';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { openIntake, refusedFinishOf, type IntakeOpening } from '@/stores/open-intake';
 import { todayStore } from '@/stores/today';
-import { useLocalRescue } from './use-rescue';
+import { usePerCopy } from './use-per-copy';
 
 function openingOf(rescue: LocalRescue, draftId: string, sameSourceAs?: Dog): IntakeOpening {
   const refused = refusedFinishOf(rescue, draftId);
@@ -19,8 +19,9 @@ function openingOf(rescue: LocalRescue, draftId: string, sameSourceAs?: Dog): In
 
 /** The intake behind the wizard. Leaving the wizard, or the app, shares it with the team. */
 export function useIntake(draftId: string, sameSourceAs?: Dog) {
-  const rescue = useLocalRescue();
-  const [intake] = useState(() => openIntake(rescue, openingOf(rescue, draftId, sameSourceAs)));
+  const intake = usePerCopy((rescue) =>
+    openIntake(rescue, openingOf(rescue, draftId, sameSourceAs)),
+  );
   useEffect(() => {
     const stopFollowing = intake.follow();
     const appState = AppState.addEventListener('change', intake.share);

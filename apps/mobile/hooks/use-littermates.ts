@@ -6,17 +6,17 @@ import {
   readLittermates,
   type DogFile,
 } from '@dogear/domain';
-import { useState } from 'react';
 import { newId } from '@/lib/device/device';
 import { reportFailure } from '@/lib/feedback/failure';
 import { createAnswerSheet } from '@/stores/answer-sheet';
+import { usePerCopy } from './use-per-copy';
 import { useLocalRescue } from './use-rescue';
 
 /** The rows typed for a dog's littermates. They are a draft on this phone until they are added. */
 export function useLittermates(file: DogFile) {
   const rescue = useLocalRescue();
   const draftId = litterDraftId(file.dog.id);
-  const [{ sheet, batchId }] = useState(() => {
+  const { sheet, batchId } = usePerCopy(() => {
     const { answers } = shownDraft(rescue.store.getState(), draftId);
     const litter = { litterOf: file.dog.id, batchId: answers.batchId ?? newId() };
     function keep() {
