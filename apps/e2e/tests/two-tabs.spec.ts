@@ -1,6 +1,5 @@
-import { button, field, heading, signIn } from '../support/app.ts';
+import { button, field, heading, openDogNamed, signIn } from '../support/app.ts';
 import { finishIntake, savedFile, startIntake, untilStored } from '../support/intake.ts';
-import { openDogNamed } from '../support/medical.ts';
 import { expect, test } from '../support/test.ts';
 
 async function takeBackFromAnotherTab(page, { serverUrl }) {
