@@ -1,4 +1,4 @@
-import type { DogFile } from '@dogear/domain';
+import type { Dog, DogFile } from '@dogear/domain';
 import { useRef, useState } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,6 +25,10 @@ import { ProfileSection } from './ProfileSection';
 import { WithDogFile } from './WithDogFile';
 
 const BAR_HEIGHT = size.target + space.lg;
+
+/** So little is known, as after a quick intake, that Medical starts in the first screenful. */
+const hasShortProfile = ({ breed, birthDate, color, microchip, sourceType }: Dog) =>
+  [breed, birthDate, color, microchip, sourceType].filter(Boolean).length < 3;
 
 function FilePage({ file }: { file: DogFile }) {
   const { top } = useSafeAreaInsets();
@@ -62,10 +66,12 @@ function FilePage({ file }: { file: DogFile }) {
             <DogFigures file={file} />
           </View>
           <ProfileSection dog={file.dog} />
-          <BelowTheFold inSight={pastTop}>
+          <BelowTheFold inSight={pastTop || hasShortProfile(file.dog)}>
             <View ref={medical}>
               <MedicalSection file={file} />
             </View>
+          </BelowTheFold>
+          <BelowTheFold inSight={pastTop}>
             <DocumentsSection file={file} />
             <View ref={placement}>
               <PlacementSection file={file} />
