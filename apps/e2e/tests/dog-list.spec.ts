@@ -1,4 +1,5 @@
 import { button, chip, field, heading, openTab, signIn, text } from '../support/app.ts';
+import { expectStatus, pickStatus, signInAtDog } from '../support/placement.ts';
 import { expect, test } from '../support/test.ts';
 import { viewports } from '../support/viewports.ts';
 
@@ -43,6 +44,21 @@ test('a count card opens exactly its dogs, whatever was searched before', async 
   await button(page, 'Available: 2').click();
   await expect(chip(page, 'Available')).toBeChecked();
   await expect(rows(page)).toHaveCount(2);
+});
+
+test('a list that is out of sight during an edit still draws only the rows in view', async ({
+  page,
+  admin,
+}) => {
+  for (let number = 100; number < 160; number += 1) await admin.addDog({ name: `Dog ${number}` });
+  await signInAtDog(page, admin, 'Dog 100');
+  await pickStatus(page, 'Available');
+  await expectStatus(page, 'Available');
+  await expect(page.getByText('Dog 159')).toHaveCount(0);
+
+  await button(page, 'Back').click();
+  await expect(button(page, /^Dog 100 Available/)).toBeVisible();
+  await expect(page.getByText('Dog 159')).toHaveCount(0);
 });
 
 for (const shape of ['tablet', 'uprightTablet'] as const) {
