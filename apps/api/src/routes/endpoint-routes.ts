@@ -43,7 +43,7 @@ function sendAnswer(endpoint: Endpoint, reply: FastifyReply, answer: unknown) {
   reply.type('application/json; charset=utf-8');
   if (!(answer instanceof Encoded)) return reply.send(JSON.stringify(answer));
   if (answer.total !== undefined) reply.header('X-Total-Count', answer.total);
-  return reply.send(answer.bytes);
+  return reply.send(answer.body);
 }
 
 /** Every route of the domain's endpoint table. */

@@ -1,16 +1,30 @@
+import { Readable } from 'node:stream';
 import { sumBy } from 'es-toolkit/math';
+
+const CHUNK_CHARACTERS = 120_000;
+
+function* inChunks(pieces: string[]) {
+  let text = '';
+  for (const piece of pieces) {
+    if (text.length >= CHUNK_CHARACTERS) {
+      yield text;
+      text = '';
+    }
+    text += piece;
+  }
+  yield text;
+}
 
 /** An answer that is already JSON text, with the size of the whole list if it is one page of it. */
 export class Encoded {
-  readonly bytes: Buffer;
+  readonly body: string | Readable;
 
-  /** Joining the pieces first would take two more copies, each twice the size if any has a ’ in it. */
   constructor(
     pieces: string[],
     readonly total?: number,
   ) {
-    this.bytes = Buffer.allocUnsafe(sumBy(pieces, (piece) => Buffer.byteLength(piece)));
-    let filled = 0;
-    for (const piece of pieces) filled += this.bytes.write(piece, filled);
+    // Whole copies of a long answer would stay in memory until V8's next full collection.
+    const isLong = sumBy(pieces, ({ length }) => length) > CHUNK_CHARACTERS;
+    this.body = isLong ? Readable.from(inChunks(pieces), { objectMode: false }) : pieces.join('');
   }
 }
