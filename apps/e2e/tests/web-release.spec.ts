@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { startBuiltServer } from '@dogear/dev/built-server';
 import { expect, test as base } from '@playwright/test';
 import { button } from '../support/app.ts';
 import { goOffline, untilAppIsCached } from '../support/offline.ts';
-import { startServer } from '../support/server.ts';
 
 const NEXT_TITLE = 'Dogear, the next release';
 
@@ -16,7 +16,7 @@ const asNextRelease = (file: string) =>
 const test = base.extend<{ publishRelease: () => void }>({
   publishRelease: [
     async ({ page }, provide) => {
-      const server = await startServer();
+      const server = await startBuiltServer();
       let published = false;
       const relay = createServer(async (request, response) => {
         const answer = await fetch(`${server.url}${request.url}`);
