@@ -9,6 +9,7 @@ import { Themed } from '@/components/app/Themed';
 import { ToastHost } from '@/components/app/ToastHost';
 import { connectToServer, type Connect } from '@/lib/api/connect';
 import { queryClient } from '@/lib/api/query-client';
+import { keepAppOnDevice } from '@/lib/device/offline-start';
 import { SessionGate } from '@/navigation/SessionGate';
 import { useSession } from '@/stores/session';
 import { resumeSession } from '@/stores/session-actions';
@@ -28,7 +29,9 @@ export function App({ connect = connectToServer }: { connect?: Connect }) {
   }, [connect]);
 
   useEffect(() => {
-    if (ready) SplashScreen.hide();
+    if (!ready) return;
+    SplashScreen.hide();
+    keepAppOnDevice();
   }, [ready]);
 
   return (

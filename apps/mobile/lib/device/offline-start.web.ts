@@ -2,6 +2,9 @@ import { Workbox } from 'workbox-window';
 import { toastDone } from '@/lib/feedback/toast';
 import { t } from '@/lib/i18n';
 
+// The browser puts a switch off for as long as the old release is being asked for files.
+const FIRST_SCREEN_LOADS_MS = 700;
+
 /** Has the browser keep the built web app, so that it opens with no signal. */
 export function keepAppOnDevice(): void {
   if (__DEV__ || !('serviceWorker' in navigator)) return;
@@ -13,7 +16,7 @@ export function keepAppOnDevice(): void {
   }
   // Only at the start is it certain that a reload interrupts no form.
   workbox.addEventListener('waiting', ({ wasWaitingBeforeRegister }) => {
-    if (wasWaitingBeforeRegister) return switchRelease();
+    if (wasWaitingBeforeRegister) return setTimeout(switchRelease, FIRST_SCREEN_LOADS_MS);
     toastDone(t('common.newRelease.ready'), {
       label: t('common.newRelease.reload'),
       onPress: switchRelease,
