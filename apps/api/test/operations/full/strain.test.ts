@@ -12,6 +12,8 @@ import { newAdmin, noisyPhoto, stamp, withBiscuit } from '../support/volunteer.t
 const seed = Number(process.env.SEED ?? 7);
 
 async function thingsToAimAt(admin, partnerId) {
+  // Left as 'Sample', its name could be guessed by a request to leave, which would end the rescue.
+  await admin.call('updateRescue', { body: { name: randomUUID() } });
   const { id: dogId } = await admin.takeIn('Target');
   const valid = {
     ...{ name: 'Sample', displayName: 'Sample', type: 'doxy', label: 'photo', role: 'admin' },
