@@ -44,9 +44,20 @@ test('any address of the app opens with no signal', async ({ page }) => {
   await expect(button(page, 'Sign in')).toBeVisible();
 });
 
+// The browser takes a moment to see that the app has been closed.
+function closeAndOpen(page) {
+  const address = page.url();
+  return expect(async () => {
+    await page.goto('about:blank');
+    await page.waitForTimeout(1_000);
+    await page.goto(address);
+    expect(await page.title()).toBe(NEXT_TITLE);
+  }).toPass({ timeout: 60_000 });
+}
+
 for (const [way, takeIt] of [
   ['when the user asks', (page) => button(page, 'Reload').click()],
-  ['by itself at the next start', (page) => page.reload({ waitUntil: 'commit' })],
+  ['by itself at the next start', closeAndOpen],
 ] as const) {
   test(`a new release interrupts nobody, and opens ${way}`, async ({ page, publishRelease }) => {
     publishRelease();

@@ -2,9 +2,6 @@ import { Workbox } from 'workbox-window';
 import { toastDone } from '@/lib/feedback/toast';
 import { t } from '@/lib/i18n';
 
-// The browser puts a switch off for as long as the old release is being asked for files.
-const FIRST_SCREEN_LOADS_MS = 700;
-
 /** Has the browser keep the built web app, so that it opens with no signal. */
 export function keepAppOnDevice(): void {
   if (__DEV__ || !('serviceWorker' in navigator)) return;
@@ -14,9 +11,8 @@ export function keepAppOnDevice(): void {
     workbox.addEventListener('controlling', () => location.reload());
     workbox.messageSkipWaiting();
   }
-  // Only at the start is it certain that a reload interrupts no form.
-  workbox.addEventListener('waiting', ({ wasWaitingBeforeRegister }) => {
-    if (wasWaitingBeforeRegister) return setTimeout(switchRelease, FIRST_SCREEN_LOADS_MS);
+  // A reload could interrupt a form. Unasked, the browser switches once the app is closed.
+  workbox.addEventListener('waiting', () => {
     toastDone(t('common.newRelease.ready'), {
       label: t('common.newRelease.reload'),
       onPress: switchRelease,
