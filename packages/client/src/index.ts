@@ -5,7 +5,7 @@ export type { Edit } from './offline/edit.ts';
 export { isStorageFull } from './offline/file-cache.ts';
 export { openLocalRescue, type LocalRescue } from './offline/local-rescue.ts';
 export type { Device } from './offline/phone.ts';
-export { NewerStorage, type DeviceStorage } from './offline/shelf.ts';
+export { NewerStorage, STORAGE_FORMAT, type DeviceStorage } from './offline/shelf.ts';
 export { draftStanding, listedDraftIds, shownDraft } from './offline/shown-draft.ts';
 export type * from './offline/state.ts';
 export { changesIn, unsentWork } from './offline/unsent.ts';
