@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { button, chip, field, openDogNamed, openTab, section, signIn } from './app.ts';
+import { button, chip, field, openDogNamed, section, signIn } from './app.ts';
 import type { Person } from './people.ts';
 
 export async function signInAtDog(page: Page, person: Person, name: string) {

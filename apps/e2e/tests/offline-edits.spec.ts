@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { button, field, heading, openDogNamed, openTab, signIn, text } from '../support/app.ts';
+import { button, field, heading, openDogNamed, signIn, text } from '../support/app.ts';
 import { goOffline, goOnline } from '../support/offline.ts';
 import { newTeammate } from '../support/people.ts';
 import { expect, test } from '../support/test.ts';

@@ -114,6 +114,7 @@ test('a status with nobody behind it goes through, and offers the form', async (
   await pickStatus(page, 'In Foster');
   await expect(button(page, 'Choose a foster')).toBeVisible();
   await markAdopted(page);
+  await expect(button(page, 'Add adopter')).toHaveCount(1);
   await button(page, 'Add adopter').click();
   await fillIn(page, { Name: 'Maria Lopez' });
   await button(page, 'Save').click();
