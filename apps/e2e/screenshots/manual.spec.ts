@@ -18,10 +18,12 @@ const test = testOnDemo();
 test.use({ deviceScaleFactor: 1.5 });
 
 const scrollTo = (title: string) => (page: Page) =>
-  heading(page, title).evaluate((element, margin) => {
-    element.style.scrollMarginTop = margin;
-    element.scrollIntoView();
-  }, UNDER_THE_BAR);
+  heading(page, title)
+    .or(page.getByRole('group', { name: title, exact: true }))
+    .evaluate((element, margin) => {
+      element.style.scrollMarginTop = margin;
+      element.scrollIntoView();
+    }, UNDER_THE_BAR);
 
 /** Saves screens side by side as one picture. */
 async function draw(page: Page, name: string, stops: Stop[]) {
