@@ -39,6 +39,7 @@ function glanceAt(projection: Projection, { kind, id }: ReturnType<typeof subjec
   const parts = [slot.dog, ...slot.records, ...slot.adopters, ...slot.documents];
   return {
     name: slot.dog.name,
+    status: slot.dog.status,
     latest: parts
       .map((part) => part.updatedAt)
       .sort()
@@ -66,6 +67,7 @@ export function toEntry(phone: Phone, projection: Projection, edit: Edit): Queue
       ...('body' in edit && edit.body),
       updatedAt: at,
       today,
+      seenStatus: before?.status,
       seenHistory: phone.copy.files.get(subject.id)?.history.length ?? 0,
     });
   const command = { ...edit, body } as Command;

@@ -44,7 +44,9 @@ function nameAdopter(file: DogFile, adopter: Adopter): DogFile {
 /** Whether the dog was adopted, closed or applied for again before this application arrived. */
 function isOvertaken(file: DogFile, move: Move, body: z.output<typeof newAdopterSchema>): boolean {
   const { status, adopterId, closed } = file.dog;
-  if (status === 'Adopted' && missedAdoption(move)) return true;
+  // The history cannot tell an author's own adoption from one made on their other device.
+  const sawOtherStatus = (body.seenStatus ?? status) !== status;
+  if (status === 'Adopted' && (missedAdoption(move) || sawOtherStatus)) return true;
   if ((currentAdopter(file)?.createdAt ?? '') > move.at) return true;
   // A phone sends `seenHistory`, and takes an application only for a dog that it shows as free.
   const lookedFree = body.seenHistory !== undefined || move.unseen.length > 0;

@@ -45,6 +45,7 @@ export const newAdopterSchema = someAdopterFields.extend({
   ...placementStampSchema.shape,
   id: idSchema.optional(),
   name: contactFields.name,
+  seenStatus: choiceOf(dogStatuses).optional().describe("The dog's status as the author saw it."),
   leavingAdopted,
 });
 
