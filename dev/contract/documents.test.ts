@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
 import { onEachBackend } from './support/backends.ts';
-import { expectRefusal, newRescue, type User } from './support/users.ts';
+import { expectRefusal, newCoordinator, newRescue, type User } from './support/users.ts';
 
 onEachBackend((backend) => {
   let ana: User, dog: { dogId: string };
@@ -42,6 +42,28 @@ onEachBackend((backend) => {
     await ana.write('finishIntake', draft, {});
     expect(await ana.read('listDocuments', draft)).toEqual([photo]);
   });
+
+  it.each(['discardDraft', 'deleteDog'] as const)(
+    "hides a draft's photos after %s, and brings them back with a late finish",
+    async (discard) => {
+      const draft = await ana.addDog({ draft: true });
+      const photos = [await ana.addPicture(draft, 'photo'), await ana.addPicture(draft, 'photo')];
+      const ben = await newCoordinator(backend, ana);
+      await ben.write(discard, draft);
+      await ben.write(discard, draft);
+      await expectRefusal(ana.read('listDocuments', draft), 'deleted');
+
+      await expectRefusal(ana.write('finishIntake', draft, {}), 'invalid', 'name');
+      const stranger = await newRescue(backend);
+      await expectRefusal(stranger.write('finishIntake', draft, { name: 'Pip' }), 'forbidden');
+      await ana.write('finishIntake', draft, { name: 'Pip' });
+      expect(await ben.read('listDocuments', draft)).toEqual(photos);
+
+      await ben.write('deleteDocument', { documentId: photos[0]?.id });
+      await ana.write('finishIntake', draft, { name: 'Pip' });
+      expect(await ben.read('listDocuments', draft)).toEqual(photos.slice(1));
+    },
+  );
 
   it("refuses an unknown label, an unknown dog and another rescue's", async () => {
     await expectRefusal(ana.addPicture(dog, 'selfie' as never), 'invalid', 'label');

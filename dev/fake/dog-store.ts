@@ -69,14 +69,16 @@ export function writeFile(caller: Caller, command: DogCommand) {
   const { world, rescueId } = caller;
   return caller.writeOnce(() => {
     const before = ownSlot(world.dogs, command.dogId, rescueId);
-    const { file, lostFields } = applyDogCommand(before, command, {
+    const { file, lostFields, keptPictures } = applyDogCommand(before, command, {
       ...caller.context,
+      keptPictures: world.keptPictures.get(command.dogId),
       fosterName(fosterId) {
         const foster = ownSlot(world.fosters, fosterId, rescueId);
         return typeof foster === 'object' ? foster.name : undefined;
       },
     });
     if (file !== before) saveFile(caller, command.dogId, file);
+    if (keptPictures) world.keptPictures.set(command.dogId, keptPictures);
     return lostFields;
   });
 }

@@ -4,6 +4,7 @@ import {
   type DogSlot,
   type Foster,
   type Instant,
+  type KeptPictures,
   type Link,
   type Rescue,
   type Role,
@@ -47,6 +48,8 @@ export class World {
   readonly dogs = new Map<string, Owned<DogSlot>>();
   /** The dog's id, by the id of each record, document and adopter that it has ever had. */
   readonly dogOfPart = new Map<string, string>();
+  /** By the id of the draft that was discarded. */
+  readonly keptPictures = new Map<string, KeptPictures>();
   readonly fosters = new Map<string, Owned<Slot<Foster>>>();
   readonly runs = new Map<string, Slot<Run>>();
   readonly links = new Map<string, Link>();

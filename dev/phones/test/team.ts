@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { createHttpApi } from '@dogear/client';
 import { afterAll, beforeAll } from 'vitest';
 import { startTestServer } from '../../../apps/api/test/support/test-server.ts';
+import { serverAt } from '../../sample/sign-up.ts';
 import { phoneOf } from './phone.ts';
 
 const NAMES = ['Avery', 'Blake', 'Casey'];
@@ -32,5 +32,5 @@ export function realServer(options = undefined) {
   let server;
   beforeAll(async () => void (server = await startTestServer(options)));
   afterAll(() => server.stop());
-  return ({ token }) => createHttpApi({ serverUrl: server.url, token, sendFile: undefined });
+  return (device) => serverAt(server.url).connect(device);
 }

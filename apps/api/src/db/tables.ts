@@ -57,6 +57,8 @@ export interface Tables {
   dogParts: { id: string; rescueId: string; dogId: string };
   /** `id` is a key of the media store. An object is in use while `removeAfter` is null. */
   mediaObjects: { id: string; rescueId: string; removeAfter: string | null };
+  /** `id` is a discarded draft's. `documents` is JSON, and their objects count as in use. */
+  keptPictures: { id: string; rescueId: string; documents: string; keptUntil: string };
   /** `run` is JSON, or null once deleted. */
   runs: { id: string; ownerRescueId: string; run: string | null };
   runDogs: { runId: string; dogId: string };
@@ -88,6 +90,7 @@ const everyTable: Record<TableName, true> = {
   dogs: true,
   dogParts: true,
   mediaObjects: true,
+  keptPictures: true,
   runs: true,
   runDogs: true,
   changes: true,

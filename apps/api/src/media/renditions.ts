@@ -4,6 +4,6 @@ export type Rendition = (typeof renditions)[number];
 export const renditionKey = (mediaKey: string, rendition: Rendition) =>
   rendition === 'image' ? mediaKey : mediaKey.replace(/\.jpg$/, '.thumbnail.jpg');
 
-/** Every object that is stored for a document. */
-export const objectKeysOf = (mediaKey: string) =>
-  renditions.map((rendition) => renditionKey(mediaKey, rendition));
+/** Every object that is stored for these documents. */
+export const objectKeysOf = (documents: { mediaKey: string }[] = []) =>
+  documents.flatMap(({ mediaKey }) => renditions.map((name) => renditionKey(mediaKey, name)));

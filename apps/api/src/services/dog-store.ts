@@ -4,11 +4,13 @@ import {
   runWithRenamedDog,
   summarize,
   type DogFile,
+  type DogOutcome,
   type DogSlot,
   type DogSummary,
 } from '@dogear/domain';
 import { difference, uniq } from 'es-toolkit/array';
 import { claimPart, saveDogFile, saveDogTombstone } from '../db/dog-files.ts';
+import { insertKeptPictures } from '../db/kept-pictures.ts';
 import { runsCarrying } from '../db/runs.ts';
 import { objectKeysOf } from '../media/renditions.ts';
 import { reviseRuns } from './runs.ts';
@@ -21,9 +23,6 @@ function partIdsOf(file: DogFile | undefined): string[] {
   const parts = [...file.records, ...file.documents, ...file.adopters];
   return uniq([...parts.map(({ id }) => id), ...Object.keys(file.mergedIds)]);
 }
-
-const mediaOf = (file: DogFile | undefined) =>
-  file?.documents.flatMap(({ mediaKey }) => objectKeysOf(mediaKey)) ?? [];
 
 /** A new phone gets fosters and runs (0), then what the Dashboard shows, then past dogs. */
 const priorityOf = (dog: DogSummary) =>
@@ -39,7 +38,8 @@ async function updateRunsOf(write: Write, dogId: string, name: string | undefine
 }
 
 /** Stores what a rule made of a dog's slot, and keeps all that hangs on the dog in step. */
-export async function storeDog(write: Write, id: string, before: DogSlot, after: DogSlot) {
+export async function storeDog(write: Write, id: string, before: DogSlot, outcome: DogOutcome) {
+  const { file: after, keptPictures } = outcome;
   if (after === before || after === undefined) return;
   const [previous, file] = [fileIn(before), fileIn(after)];
   if (previous && previous.dog.name !== file?.dog.name) {
@@ -57,6 +57,8 @@ export async function storeDog(write: Write, id: string, before: DogSlot, after:
     await noteChange(write, { kind: 'dog', id, json: null });
   }
 
-  const unused = difference(mediaOf(previous), mediaOf(file));
+  if (keptPictures) await insertKeptPictures(write, id, keptPictures);
+  const inUse = objectKeysOf((file ?? keptPictures)?.documents);
+  const unused = difference(objectKeysOf(previous?.documents), inUse);
   if (unused.length > 0) await write.releaseMedia(unused);
 }

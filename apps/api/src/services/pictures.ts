@@ -24,7 +24,7 @@ const noSuchPicture = () => new Refusal('notFound', 'There is no such picture.')
 async function storeRenditions(caller: MemberCaller, file: ReceivedFile): Promise<string> {
   const picture = await preparePicture(file);
   const mediaKey = `${caller.rescueId}/${randomUUID()}.jpg`;
-  await insertMediaObjects(caller, objectKeysOf(mediaKey), instantIn(HOUR_MS));
+  await insertMediaObjects(caller, objectKeysOf([{ mediaKey }]), instantIn(HOUR_MS));
   await Promise.all(
     renditions.map((name) => caller.media.put(renditionKey(mediaKey, name), picture[name])),
   ).catch(storeIsDown);
@@ -44,9 +44,9 @@ export async function addPicture(caller: MemberCaller, upload: Upload) {
   return writeToRescue(caller, async (write) => {
     const before = await readDogFile(write, dogId);
     const { file } = addDocument(before, { id, label, mediaKey }, write.context);
-    await storeDog(write, dogId, before, file);
+    await storeDog(write, dogId, before, { file });
     const filed = findPart(file, file.documents, id, 'picture');
-    const keys = objectKeysOf(mediaKey);
+    const keys = objectKeysOf([{ mediaKey }]);
     if (filed.mediaKey === mediaKey) await setMediaRemoval(write, keys, null);
     else await write.releaseMedia(keys);
     return filed;

@@ -7,7 +7,7 @@ import { checkBackup } from '../../src/backup/restore-backup.ts';
 import { takeBackup } from '../../src/backup/take-backup.ts';
 import { contentsOf, expectEveryPhotoToOpen } from './support/contents.ts';
 import { backupsOf, installation, setups } from './support/installation.ts';
-import { keepDoing, withBiscuit } from './support/volunteer.ts';
+import { keepDoing, stamp, withBiscuit } from './support/volunteer.ts';
 
 describe.each(setups)('on $name', ({ install }) => {
   test('a backup restores into an empty installation with every row and photo equal', async () => {
@@ -59,6 +59,20 @@ describe.each(setups)('on $name', ({ install }) => {
     await expectEveryPhotoToOpen(admin, files);
     const { photos } = await contentsOf(empty);
     expect({ ...photos, ...live.photos }).toMatchObject(photos);
+  });
+
+  test("a discarded draft's photos are in a backup, for a finish that comes after the restore", async () => {
+    const { site, admin } = await withBiscuit(await install());
+    const { id: dogId } = await admin.call('createDog', { body: { draft: true, ...stamp() } });
+    const photo = await admin.upload(dogId);
+    await admin.call('discardDraft', { dogId });
+    await site.backUp();
+
+    const empty = await install(backupsOf(site));
+    await empty.run('restore');
+    site.url = (await empty.serve()).url;
+    await admin.takeIn('Pip', dogId);
+    expect((await admin.get(photo.url)).status).toBe(200);
   });
 
   test('admins see when the last backup was made', async () => {

@@ -9,6 +9,7 @@ import { addAdopter, endApplication, updateAdopter } from '../placement/applicat
 import { placeDog, removeFoster, type DogContext } from '../placement/fostering-rules.ts';
 import { closeFile, pickStatus, reopenFile } from '../placement/status-rules.ts';
 import type { DogCommand } from './command.ts';
+import { picturesToKeep, withKeptPictures, type KeptPictures } from './kept-pictures.ts';
 import { refuseFutureDays } from './past-days.ts';
 import { requireItem, type Slot } from './slot.ts';
 
@@ -18,7 +19,11 @@ export type DogSlot = Slot<DogFile> | 'discarded';
 export interface DogOutcome {
   file: DogSlot;
   lostFields?: string[];
+  /** For the store to hold, and to hand back with a later finish of this dog. */
+  keptPictures?: KeptPictures;
 }
+
+export type CommandContext = DogContext & Pick<DogOutcome, 'keptPictures'>;
 
 type CommandOf<Type> = Extract<DogCommand, { type: Type }>;
 type Lifecycle = CommandOf<'createDog' | 'finishIntake' | 'discardDraft' | 'deleteDog'>;
@@ -43,11 +48,26 @@ function createDog(slot: DogSlot, command: CommandOf<'createDog'>, context: DogC
   return file.dog.draft ? finishIntake(file, body, context) : { file };
 }
 
-function deleteDog(slot: DogSlot, { actor }: DogContext): DogSlot {
-  if (slot === 'discarded' || (typeof slot === 'object' && slot.dog.draft)) return 'discarded';
-  if (actor.role !== 'admin') throw new Refusal('adminOnly', 'Only an admin can delete a dog.');
+function draftToFinish(slot: DogSlot, command: CommandOf<'finishIntake'>, context: CommandContext) {
+  if (slot && slot !== 'discarded') return requireFile(slot);
+  return withKeptPictures(openDraft(command, context), context.keptPictures, context.now);
+}
+
+const draftIn = (slot: DogSlot) => (typeof slot === 'object' && slot.dog.draft ? slot : undefined);
+
+function discardDraft(slot: DogSlot, { now }: DogContext): DogOutcome {
+  const draft = draftIn(slot);
+  if (!draft) return { file: slot ?? 'discarded' };
+  return { file: 'discarded', keptPictures: picturesToKeep(draft, now) };
+}
+
+function deleteDog(slot: DogSlot, context: DogContext): DogOutcome {
+  if (slot === 'discarded' || draftIn(slot)) return discardDraft(slot, context);
+  if (context.actor.role !== 'admin') {
+    throw new Refusal('adminOnly', 'Only an admin can delete a dog.');
+  }
   if (slot !== 'deleted') requireFile(slot);
-  return 'deleted';
+  return { file: 'deleted' };
 }
 
 function editFile(
@@ -97,22 +117,18 @@ function editFile(
 export function applyDogCommand(
   slot: DogSlot,
   command: DogCommand,
-  context: DogContext,
+  context: CommandContext,
 ): DogOutcome {
   if ('body' in command && command.body) refuseFutureDays(command.body, context.latestDay);
   switch (command.type) {
     case 'createDog':
       return createDog(slot, command, context);
-    case 'finishIntake': {
-      const draft = slot && slot !== 'discarded' ? requireFile(slot) : openDraft(command, context);
-      return finishIntake(draft, command.body, context);
-    }
-    case 'discardDraft': {
-      const isDraft = slot === undefined || (typeof slot === 'object' && slot.dog.draft);
-      return { file: isDraft ? 'discarded' : slot };
-    }
+    case 'finishIntake':
+      return finishIntake(draftToFinish(slot, command, context), command.body, context);
+    case 'discardDraft':
+      return discardDraft(slot, context);
     case 'deleteDog':
-      return { file: deleteDog(slot, context) };
+      return deleteDog(slot, context);
     default:
       return editFile(requireFile(slot), command, context);
   }

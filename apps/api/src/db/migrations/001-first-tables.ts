@@ -85,6 +85,13 @@ export async function createFirstTables(db: Database): Promise<void> {
     create index "mediaByRescue" on "mediaObjects" ("rescueId");
     create index "mediaToRemove" on "mediaObjects" ("removeAfter") where "removeAfter" is not null;
 
+    create table "keptPictures" (
+      ${id},
+      "rescueId" ${ofRescue},
+      documents text not null,
+      "keptUntil" ${text} not null
+    );
+
     create table runs (${id}, "ownerRescueId" ${text} not null, run text);
 
     create table "runDogs" (
