@@ -49,6 +49,7 @@ async function photosNeededBy(store: ObjectStore, names: Iterable<string>) {
 
 /** Removes what belongs to no backup: left by one that expired, or by one that never finished. */
 export async function removeUnused(store: ObjectStore): Promise<void> {
+  await store.removeUnfinished();
   const names = new Set((await listBackups(store)).map(({ name }) => name));
   for (const key of await store.list(folders.parts)) {
     const [, owner] = /^parts\/(\d{4}-[^/]+)\/[^/]+\.json\.gz$/.exec(key) ?? [];

@@ -34,10 +34,11 @@ export function startMediaSweeper(
     await releaseLapsedPictures(db);
     while (!stopped) {
       const keys = await mediaDueForRemoval(db, thisInstant(), AT_ONCE);
-      if (keys.length === 0) return;
+      if (keys.length === 0) break;
       await Promise.all(keys.map((key) => media.remove(key)));
       await deleteMediaObjects(db, keys);
     }
+    await media.removeUnfinished();
   }
 
   function sweep(): Promise<void> {

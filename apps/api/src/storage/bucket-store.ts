@@ -32,5 +32,8 @@ export function createBucketStore(bucket: Bucket): ObjectStore {
       if (!objects) throw new Error(`There is no bucket at ${bucket.endpoint}.`);
       return objects.map(({ Key }) => Key).sort();
     },
+
+    // A bucket drops a half-sent object by itself.
+    async removeUnfinished() {},
   };
 }

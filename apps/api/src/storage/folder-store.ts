@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join, relative, resolve, sep } from 'node:path';
 import type { ObjectStore } from './object-store.ts';
 
-const UNFINISHED = '.unfinished';
+/** Files are written in this folder and then renamed, so that a crash's leavings are easily found. */
+const UNFINISHED = '.unfinished/';
+/** Another process may still be writing a younger one. */
+const ABANDONED_AFTER_MS = 60 * 60_000;
 
 function nullIfMissing(error: NodeJS.ErrnoException): null {
   if (error.code === 'ENOENT') return null;
@@ -17,8 +20,11 @@ async function flushFolder(path: string): Promise<void> {
   await folder.sync().finally(() => folder.close());
 }
 
+const makeFolder = (path: string) => mkdir(path, { recursive: true, mode: 0o700 });
+
 export function createFolderStore(dir: string): ObjectStore {
   const root = resolve(dir);
+  const unfinishedFolder = join(root, UNFINISHED);
 
   function pathOf(key: string): string {
     const path = resolve(root, key);
@@ -29,8 +35,9 @@ export function createFolderStore(dir: string): ObjectStore {
   return {
     async put(key, bytes) {
       const path = pathOf(key);
-      const firstMade = await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-      const unfinished = `${path}.${randomUUID()}${UNFINISHED}`;
+      const firstMade = await makeFolder(dirname(path));
+      await makeFolder(unfinishedFolder);
+      const unfinished = join(unfinishedFolder, randomUUID());
       try {
         await writeFile(unfinished, bytes, { flush: true, mode: 0o600 });
         await rename(unfinished, path);
@@ -52,10 +59,18 @@ export function createFolderStore(dir: string): ObjectStore {
       const options = { recursive: true, withFileTypes: true } as const;
       const entries = await readdir(folder, options).catch(nullIfMissing);
       return (entries ?? [])
-        .filter((entry) => entry.isFile() && !entry.name.endsWith(UNFINISHED))
+        .filter((entry) => entry.isFile())
         .map((entry) => relative(root, join(entry.parentPath, entry.name)).replaceAll(sep, '/'))
-        .filter((key) => key.startsWith(prefix))
+        .filter((key) => key.startsWith(prefix) && !key.startsWith(UNFINISHED))
         .sort();
+    },
+
+    async removeUnfinished() {
+      for (const name of (await readdir(unfinishedFolder).catch(nullIfMissing)) ?? []) {
+        const path = join(unfinishedFolder, name);
+        const file = await stat(path).catch(nullIfMissing);
+        if (file && file.mtimeMs < Date.now() - ABANDONED_AFTER_MS) await rm(path, { force: true });
+      }
     },
   };
 }

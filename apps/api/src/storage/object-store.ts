@@ -7,4 +7,6 @@ export interface ObjectStore {
   /** Succeeds if there is no such object. */
   remove(key: string): Promise<void>;
   list(prefix: string): Promise<string[]>;
+  /** Clears away what a `put` left when its process died. */
+  removeUnfinished(): Promise<void>;
 }

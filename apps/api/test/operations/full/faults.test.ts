@@ -33,7 +33,7 @@ test.each([[['DATA_DIR']], [['DATA_DIR', 'TMPDIR']]])(
     const site = installation(Object.fromEntries(names.map((name) => [name, disk.folder])));
     const { admin, dog } = await withBiscuit(site);
     const halfWritten = () =>
-      readdirSync(disk.folder, { recursive: true }).filter((path) => path.endsWith('.unfinished'));
+      readdirSync(disk.folder, { recursive: true }).filter((path) => path.includes('.unfinished/'));
     const state = async () => [
       await admin.call('getFile', { dogId: dog.id }),
       await listBackups(site.backups()),
