@@ -19,12 +19,17 @@ export const ADDRESS = /Dogear is running at (https?:\/\/\S+)/;
 
 export const builtCommand = [process.execPath, join(checkout, 'dist/dogear.js')];
 
+/** Where it is now noon, so that neither midnight nor the hour of backups falls within a test. */
+const hoursPastNoon = new Date().getUTCHours() - 12;
+const ZONE_AT_NOON = `Etc/GMT${hoursPastNoon < 0 ? '' : '+'}${hoursPastNoon}`;
+
 /** The built `dogear` command on scratch data, as an operator runs it. */
 export function installation(given = {}, command = builtCommand) {
   const home = scratchFolder();
   const env = {
     PATH: process.env.PATH,
     HOME: home,
+    TZ: ZONE_AT_NOON,
     PORT: '0',
     DATA_DIR: join(home, 'data'),
     REQUESTS_PER_MINUTE: '1000000',
