@@ -50,6 +50,32 @@ test('one edit rewrites a small part of the copy, and a pull with nothing new wr
   expect(phone.state()).toBe(before);
 });
 
+test('a first pull of several pages does not write its earlier pages again', async () => {
+  const { phone } = await phoneWithDogs({ inCare: 300, adopted: 700 });
+  phone.storage.written = [];
+  await phone.sync();
+  const listed = phone.storage.written
+    .filter(([key]) => key.includes('/dogs/'))
+    .flatMap(([, shard]) => JSON.parse(shard));
+  expect(new Set(listed.map(({ id }) => id)).size).toBe(1_000);
+  expect(listed.length).toBeLessThan(1_500);
+});
+
+test('a first pull that loses its signal keeps the pages that came, and ends later', async () => {
+  const { phone } = await phoneWithDogs({ inCare: 100, adopted: 400 });
+  const stop = phone.rescue.store.subscribe(() => (phone.conditions.offline = true));
+  await phone.sync();
+  stop();
+  expect(phone.state().reach).toBe('offline');
+  await phone.restart();
+  expect(phone.state().dogs).toHaveLength(200);
+
+  phone.conditions.offline = false;
+  await phone.sync();
+  await phone.restart();
+  expect(phone.state().dogs).toHaveLength(500);
+});
+
 test('when storage is full, past dogs go first, and the queue and drafts never do', async () => {
   const { phone, current, past } = await phoneWithDogs({ inCare: 5, adopted: 20 });
   await phone.sync();

@@ -78,7 +78,7 @@ export function openIntake(
     follow: () =>
       subscribe((state, before) => {
         if (ending) return;
-        const discarded = before.dogsById.get(dogId)?.draft && !state.dogsById.has(dogId);
+        const discarded = before.files.get(dogId)?.dog.draft && !state.dogsById.has(dogId);
         if (discarded) return save(sheet.answers());
         sheet.show(shownAnswers());
         const standing = draftStanding(getState(), dogId);

@@ -1,4 +1,4 @@
-import { dayOf, type DogearApi, type Instant, type Member } from '@dogear/domain';
+import { dayOf, type DogearApi, type DogSummary, type Instant, type Member } from '@dogear/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { inOrderMade, ownList, type OwnListName, type OwnLists } from './own-list.ts';
 import { openServerCopy, type ServerCopy } from './server-copy.ts';
@@ -26,6 +26,8 @@ export interface Phone extends Omit<PhoneOptions, 'member'>, OwnLists {
   shelf: Shelf;
   copy: ServerCopy;
   store: StoreApi<RescueState>;
+  /** What the store's `dogsById` reads. */
+  shownDogs: Map<string, DogSummary>;
   /** Queue entries and uploads that the server has taken, and that no pull has brought back yet. */
   acknowledged: Set<string>;
   closed: boolean;
@@ -40,7 +42,7 @@ export async function openPhone({ member, ...options }: PhoneOptions): Promise<P
   const keys = await shelf.keys();
   const copy = await openServerCopy(shelf, keys);
   const stored = async <Name extends OwnListName>(name: Name) =>
-    inOrderMade(await readFolder<RescueState[Name][number]>(shelf, keys, name));
+    inOrderMade([...(await readFolder<RescueState[Name][number]>(shelf, keys, name)).values()]);
   const own = {
     queue: await stored('queue'),
     notices: await stored('notices'),
@@ -75,6 +77,7 @@ export async function openPhone({ member, ...options }: PhoneOptions): Promise<P
     notices: ownList('notices', parts),
     uploads: ownList('uploads', parts),
     drafts: ownList('drafts', parts),
+    shownDogs: new Map(),
     acknowledged: new Set(),
     closed: false,
     today: () => dayOf(device.now()),

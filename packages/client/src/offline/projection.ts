@@ -12,12 +12,16 @@ import {
   type Foster,
   type Run,
   type Slot,
+  type WriteContext,
 } from '@dogear/domain';
 import type { Phone } from './phone.ts';
 import type { QueueEntry } from './state.ts';
 
 // Stamps are already by the server's clock, so none is cut back on the phone.
 const END_OF_TIME = '9999-12-31T00:00:00.000Z';
+
+/** What each queued command made of its dog, so that an edit does not redo a whole offline day. */
+const lastApplied = new WeakMap<DogCommand, { before: DogSlot; after: DogSlot }>();
 
 const itemIn = <Item extends object>(slot: Item | string | undefined) =>
   typeof slot === 'object' ? slot : undefined;
@@ -78,6 +82,21 @@ export class Projection {
     }
   }
 
+  private dogAfter(command: DogCommand, context: WriteContext): DogSlot {
+    const before = this.dog(command.dogId);
+    const last = lastApplied.get(command);
+    if (last && last.before === before) return last.after;
+
+    let dependsOnFosters = false;
+    const fosterName = (id: string) => {
+      dependsOnFosters = true;
+      return itemIn(this.foster(id))?.name;
+    };
+    const { file: after } = applyDogCommand(before, command, { ...context, fosterName });
+    if (!dependsOnFosters) lastApplied.set(command, { before, after });
+    return after;
+  }
+
   /** Applies one command by the server's own rules, or throws their `Refusal`. */
   apply({ command, today }: Pick<QueueEntry, 'command' | 'today'>): void {
     const { copy, store, device } = this.phone;
@@ -85,12 +104,7 @@ export class Projection {
     const context = { actor, now: END_OF_TIME, latestDay: today, newId: device.newId };
 
     if (isDogCommand(command)) {
-      const fosterName = (id: string) => itemIn(this.foster(id))?.name;
-      const { file } = applyDogCommand(this.dog(command.dogId), command, {
-        ...context,
-        fosterName,
-      });
-      this.dogs.set(command.dogId, file);
+      this.dogs.set(command.dogId, this.dogAfter(command, context));
       this.carryToRuns(command, actor.rescueId);
     } else if (isFosterCommand(command)) {
       const { fosterId } = command;

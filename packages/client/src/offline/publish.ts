@@ -6,8 +6,9 @@ import {
   summarize,
   type DogFile,
   type DogSummary,
+  type Foster,
 } from '@dogear/domain';
-import { compact } from 'es-toolkit/array';
+import { compact, isSubset } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import { mapValues } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
@@ -31,15 +32,20 @@ export const dogIdsIn = (entries: Pick<QueueEntry, 'command'>[]) =>
 function listWith(changed: Map<string, DogSummary | undefined>, { dogs, dogsById }: RescueState) {
   const arrived = compact([...changed.values()]);
   const [only] = changed.size === 1 ? arrived : [];
-  const before = only && dogsById.get(only.id);
-  if (before && byDogName(before, only) === 0) {
-    return dogs.map((dog) => (dog === before ? only : dog));
-  }
   // The list is in order but for its tail, so this sort is one pass.
-  return [...dogs.filter(({ id }) => !changed.has(id)), ...arrived].sort(byDogName);
+  if (!only) return [...dogs.filter(({ id }) => !changed.has(id)), ...arrived].sort(byDogName);
+
+  const list = dogs.slice();
+  const before = dogsById.get(only.id);
+  const from = before ? list.indexOf(before) : -1;
+  if (before) list.splice(from, 1);
+  const stays = before && byDogName(before, only) === 0;
+  const to = stays ? from : list.findLastIndex((dog) => byDogName(dog, only) < 0) + 1;
+  list.splice(to, 0, only);
+  return list;
 }
 
-function projectDogs({ store, copy }: Phone, projection: Projection, dogIds: string[]) {
+function projectDogs({ store, copy, shownDogs }: Phone, projection: Projection, dogIds: string[]) {
   const shown = store.getState();
   const files = new Map(shown.files);
   const changed = new Map<string, DogSummary | undefined>();
@@ -60,12 +66,22 @@ function projectDogs({ store, copy }: Phone, projection: Projection, dogIds: str
   }
   if (changed.size === 0) return { files };
 
-  const dogsById = new Map(shown.dogsById);
+  const dogs = listWith(changed, shown);
   for (const [id, summary] of changed) {
-    if (summary) dogsById.set(id, summary);
-    else dogsById.delete(id);
+    if (summary) shownDogs.set(id, summary);
+    else shownDogs.delete(id);
   }
-  return { files, dogsById, dogs: listWith(changed, shown) };
+  const dogsById = { get: shownDogs.get.bind(shownDogs), has: shownDogs.has.bind(shownDogs) };
+  return { files, dogs, dogsById };
+}
+
+function inNameOrder(fosters: Foster[], shown: Foster[]): Foster[] {
+  if (fosters.length === shown.length && isSubset(shown, fosters)) return shown;
+  const ordered = fosters
+    .map((foster) => ({ foster, key: `${foldName(foster.name)} ${foster.id}` }))
+    .sort((a, b) => compareText(a.key, b.key))
+    .map(({ foster }) => foster);
+  return unlessEqual(shown, ordered);
 }
 
 /** Shows the server's copy with the queue over it. Of the dogs, only those named are looked at again. */
@@ -73,17 +89,12 @@ export function publish(phone: Phone, dogIds: string[], queue = phone.queue.all(
   const shown = phone.store.getState();
   const team = phone.copy.team();
   const projection = new Projection(phone).replay(queue);
-  const fosters = projection
-    .allFosters()
-    .map((foster) => ({ foster, key: `${foldName(foster.name)} ${foster.id}` }))
-    .sort((a, b) => compareText(a.key, b.key))
-    .map(({ foster }) => foster);
   const runs = projection.allRuns().sort((a, b) => compareText(a.date + a.id, b.date + b.id));
   const member = team?.members.find(({ uid }) => uid === shown.member.uid) ?? shown.member;
 
   phone.store.setState({
     ...(dogIds.length > 0 && projectDogs(phone, projection, dogIds)),
-    fosters: unlessEqual(shown.fosters, fosters),
+    fosters: inNameOrder(projection.allFosters(), shown.fosters),
     runs: unlessEqual(shown.runs, runs),
     member: unlessEqual(shown.member, member),
     team,

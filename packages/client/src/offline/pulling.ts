@@ -1,4 +1,5 @@
 import { Refusal, type SyncPage } from '@dogear/domain';
+import { noop } from 'es-toolkit/function';
 import { dropSettledDrafts } from './drafts.ts';
 import { overridesIn, overruledIn, tell } from './notices.ts';
 import type { Phone } from './phone.ts';
@@ -15,9 +16,22 @@ export function requireSameRescue({ store }: Phone, rescueId: string | null): vo
 const isEmpty = (page: SyncPage) =>
   !page.reset && !page.team && [page.files, page.fosters, page.runs, page.gone].flat().length === 0;
 
-async function takePage(phone: Phone, page: SyncPage, arrived: Set<string>): Promise<void> {
+interface Answer {
+  page: SyncPage;
+  clockOffsetMs: number;
+  /** The entries and uploads whose results the copy holds once it has this page. */
+  arrived: Set<string>;
+}
+
+async function askForPage({ api, acknowledged, device }: Phone, since?: string): Promise<Answer> {
+  const takenBefore = [...acknowledged];
+  const page = await api.call('sync', { query: { since } });
+  const clockOffsetMs = Date.parse(page.now) - device.now().getTime();
+  return { page, clockOffsetMs, arrived: new Set(page.more ? [] : takenBefore) };
+}
+
+async function takePage(phone: Phone, { page, clockOffsetMs, arrived }: Answer): Promise<void> {
   const { copy, queue, uploads, store } = phone;
-  const clockOffsetMs = Date.parse(page.now) - phone.device.now().getTime();
   if (page.team) requireSameRescue(phone, page.team.rescue.id);
   await tell(phone, [...overridesIn(phone, page), ...overruledIn(phone, page)]);
 
@@ -47,10 +61,16 @@ async function takePage(phone: Phone, page: SyncPage, arrived: Set<string>): Pro
   await dropSettledDrafts(phone, page);
 }
 
-/** Takes one page of what changed, and says whether there is more. */
-export async function pullPage(phone: Phone): Promise<boolean> {
-  const takenBefore = new Set(phone.acknowledged);
-  const page = await phone.api.call('sync', { query: { since: phone.copy.position().cursor } });
-  await takePage(phone, page, page.more ? new Set() : takenBefore);
-  return page.more;
+/** Takes all that changed, page by page. The next page downloads while this one is stored. */
+export async function pull(phone: Phone, onProgress: () => void): Promise<void> {
+  let answer = await askForPage(phone, phone.copy.position().cursor);
+  while (answer.page.more) {
+    const next = askForPage(phone, answer.page.cursor);
+    // Its failure is thrown below, once this page is stored.
+    next.catch(noop);
+    await takePage(phone, answer);
+    onProgress();
+    answer = await next;
+  }
+  await takePage(phone, answer);
 }

@@ -26,9 +26,9 @@ interface Position {
 /** The rescue as the server last sent it. */
 export async function openServerCopy(shelf: Shelf, keys: string[]) {
   const stored = <Item>(folder: string) => readFolder<Item[]>(shelf, keys, folder);
-  const dogs = new ShardedMap('dogs', 64, await stored<KnownDog>('dogs'));
-  const fosters = new ShardedMap('fosters', 16, await stored<Foster>('fosters'));
-  const runs = new ShardedMap('runs', 16, await stored<Run>('runs'));
+  const dogs = new ShardedMap('dogs', await stored<KnownDog>('dogs'));
+  const fosters = new ShardedMap('fosters', await stored<Foster>('fosters'));
+  const runs = new ShardedMap('runs', await stored<Run>('runs'));
   const byKind = { dog: dogs, foster: fosters, run: runs };
   const collections = Object.values(byKind);
   const files = new FileCache(shelf, dogs);

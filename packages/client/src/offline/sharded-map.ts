@@ -1,51 +1,74 @@
 import type { ShelfEntry } from './shelf.ts';
 
-/** Items stored across several keys, so that one edit rewrites one small key and none grows too large. */
+const ITEMS_PER_SHARD = 24;
+
+interface Shard<Item> {
+  number: number;
+  items: Map<string, Item>;
+}
+
+/**
+ * Items stored a few to a key, so that one edit rewrites one small key. New ones fill the last
+ * shard, so a page of a first pull leaves the earlier pages' keys alone.
+ */
 export class ShardedMap<Item extends { id: string }> {
-  private readonly shards: Map<string, Item>[];
-  private readonly unsaved = new Set<number>();
+  private readonly shards: Shard<Item>[] = [];
+  /** Kept for deleted items too, so that a half-failed write cannot leave one under two keys. */
+  private readonly homes = new Map<string, Shard<Item>>();
+  private readonly unsaved = new Set<Shard<Item>>();
 
   constructor(
     private readonly folder: string,
-    shardCount: number,
-    stored: Item[][],
+    stored: Map<string, Item[]>,
   ) {
-    this.shards = Array.from({ length: shardCount }, () => new Map());
-    for (const item of stored.flat()) this.set(item);
-    this.markSaved();
+    for (const [name, items] of stored) {
+      const shard: Shard<Item> = { number: Number(name), items: new Map() };
+      for (const item of items) this.place(item, shard);
+      this.shards.push(shard);
+    }
+    this.shards.sort((a, b) => a.number - b.number);
   }
 
-  private positionOf(id: string): number {
-    return parseInt(id.slice(-4), 16) % this.shards.length;
+  private place(item: Item, shard: Shard<Item>): void {
+    shard.items.set(item.id, item);
+    this.homes.set(item.id, shard);
+  }
+
+  private shardWithRoom(): Shard<Item> {
+    const last = this.shards.at(-1);
+    if (last && last.items.size < ITEMS_PER_SHARD) return last;
+    const next = { number: last ? last.number + 1 : 0, items: new Map<string, Item>() };
+    this.shards.push(next);
+    return next;
   }
 
   get(id: string): Item | undefined {
-    return this.shards[this.positionOf(id)]?.get(id);
+    return this.homes.get(id)?.items.get(id);
   }
 
   values(): Item[] {
-    return this.shards.flatMap((shard) => [...shard.values()]);
+    return this.shards.flatMap(({ items }) => [...items.values()]);
   }
 
   set(item: Item): void {
-    const position = this.positionOf(item.id);
-    this.shards[position]?.set(item.id, item);
-    this.unsaved.add(position);
+    const shard = this.homes.get(item.id) ?? this.shardWithRoom();
+    this.place(item, shard);
+    this.unsaved.add(shard);
   }
 
   delete(id: string): void {
-    const position = this.positionOf(id);
-    if (this.shards[position]?.delete(id)) this.unsaved.add(position);
+    const shard = this.homes.get(id);
+    if (shard?.items.delete(id)) this.unsaved.add(shard);
   }
 
   clear(): void {
-    for (const { id } of this.values()) this.delete(id);
+    for (const id of this.homes.keys()) this.delete(id);
   }
 
   unsavedEntries(): ShelfEntry[] {
-    return [...this.unsaved].map((position) => [
-      `${this.folder}/${position}`,
-      [...(this.shards[position]?.values() ?? [])],
+    return [...this.unsaved].map(({ number, items }) => [
+      `${this.folder}/${number}`,
+      [...items.values()],
     ]);
   }
 

@@ -1,3 +1,4 @@
+import { zip } from 'es-toolkit/array';
 import { Mutex } from 'es-toolkit/promise';
 
 /** The version of what a phone stores. Raise it only together with a migration in `openShelf`. */
@@ -89,8 +90,13 @@ export async function openShelf(storage: DeviceStorage, owner: Owner): Promise<S
   return shelf;
 }
 
-/** Everything stored under `folder/`, of the `keys` that the shelf had at the start. */
+/** Everything stored as `folder/NAME`, by name, of the `keys` that the shelf had at the start. */
 export async function readFolder<Value>(shelf: Shelf, keys: string[], folder: string) {
-  const values = await shelf.read<Value>(keys.filter((key) => key.startsWith(`${folder}/`)));
-  return values.filter((value) => value !== undefined);
+  const prefix = `${folder}/`;
+  const inFolder = keys.filter((key) => key.startsWith(prefix));
+  const stored = new Map<string, Value>();
+  for (const [key, value] of zip(inFolder, await shelf.read<Value>(inFolder))) {
+    if (value !== undefined) stored.set(key.slice(prefix.length), value);
+  }
+  return stored;
 }

@@ -58,7 +58,8 @@ export interface RescueState {
   member: Member;
   /** Every dog, drafts and closed files too, in name order. */
   dogs: DogSummary[];
-  dogsById: ReadonlyMap<string, DogSummary>;
+  /** An edit does not copy it, so it gives the latest dogs from an earlier state too. */
+  dogsById: Pick<Map<string, DogSummary>, 'get' | 'has'>;
   /** Drafts, dogs with queued edits, and those asked for with `loadFile`. */
   files: ReadonlyMap<string, DogFile>;
   /** In name order. */

@@ -1,6 +1,6 @@
 import { Refusal, Unreachable } from '@dogear/domain';
 import type { Phone } from './phone.ts';
-import { pullPage, requireSameRescue } from './pulling.ts';
+import { pull, requireSameRescue } from './pulling.ts';
 import { nextToSend, sendBatch } from './sending.ts';
 import { oneAtATime } from './shelf.ts';
 import type { ServerReach } from './state.ts';
@@ -53,7 +53,7 @@ export function createSync(phone: Phone): () => Promise<void> {
     }
     do {
       await sendBatch(phone);
-      while (await pullPage(phone)) setReach(phone, 'online');
+      await pull(phone, () => setReach(phone, 'online'));
       membershipChecked = true;
       setReach(phone, 'online');
     } while (nextToSend(phone) && !phone.closed);

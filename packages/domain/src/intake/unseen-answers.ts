@@ -59,10 +59,11 @@ function correctRecords(sent: RecordEntry[], seen: RecordEntry[], latest: Record
 
 /** A finish, with the valid answers that reached the draft after its author last saw it. */
 export function withUnseenAnswers(draft: Dog, sent: FinishBody, context: WriteContext) {
-  if (!sent.seenDraft) return { body: sent, lostFields: [] };
+  const { seenDraft } = sent;
+  const unseen = seenDraft ? unseenAnswers(draft, seenDraft, momentOf(sent, context).at) : {};
+  if (!seenDraft || Object.keys(unseen).length === 0) return { body: sent, lostFields: [] };
   const read = (answers: RawAnswers) => readIntake(draft.id, answers, context.latestDay);
-  const seen = sent.seenDraft.answers;
-  const unseen = unseenAnswers(draft, sent.seenDraft, momentOf(sent, context).at);
+  const seen = seenDraft.answers;
   const latest = { ...seen, ...omit(unseen, Object.keys(read({ ...seen, ...unseen }).errors)) };
 
   const corrections = changedFields(seen, latest, context.latestDay);
