@@ -1,6 +1,6 @@
 import { countStatuses } from '@dogear/domain';
 import { useMemo } from 'react';
-import { useAllDogs } from './use-all-dogs';
+import { useAllDogs } from './use-rescue';
 import { useUntilComplete } from './use-until-complete';
 
 export function useCounts() {

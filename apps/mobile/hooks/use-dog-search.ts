@@ -1,7 +1,7 @@
 import { byDogName, searchDogs, summarize, type Dog, type DogFilter } from '@dogear/domain';
 import { differenceBy } from 'es-toolkit/array';
-import { useDeferredValue, useMemo } from 'react';
-import { useAllDogs } from './use-all-dogs';
+import { useMemo } from 'react';
+import { useAllDogs } from './use-rescue';
 import { useUntilComplete } from './use-until-complete';
 
 const summarizeProfile = (dog: Dog) =>
@@ -15,9 +15,8 @@ const summarizeProfile = (dog: Dog) =>
     mergedIds: {},
   });
 
-/** The dogs under a chip that match a search. Typing never waits for the list to be drawn. */
-export function useDogSearch(status: DogFilter | undefined, typed: string) {
-  const q = useDeferredValue(typed);
+/** The dogs under a chip that match a search. */
+export function useDogSearch(status: DogFilter | undefined, q: string) {
   const dogs = useAllDogs();
   const fromServer = useUntilComplete('listDogs', { query: { status, q } });
 

@@ -1,6 +1,6 @@
 import { careReminders, heartwormAlerts, unscheduledDogs } from '@dogear/domain';
 import { useMemo } from 'react';
-import { useAllDogs } from './use-all-dogs';
+import { useAllDogs } from './use-rescue';
 import { useToday } from './use-today';
 import { useUntilComplete } from './use-until-complete';
 

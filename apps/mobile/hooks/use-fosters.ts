@@ -1,10 +1,9 @@
 import { fosterHomes, searchFosters } from '@dogear/domain';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { toastDone } from '@/lib/feedback/toast';
 import { t } from '@/lib/i18n';
 import { useAction } from './use-action';
-import { useAllDogs } from './use-all-dogs';
-import { useLocalRescue, useRescue } from './use-rescue';
+import { useAllDogs, useLocalRescue, useRescue } from './use-rescue';
 
 export const useFoster = (fosterId: string | null | undefined) =>
   useRescue(({ fosters }) => fosters.find(({ id }) => id === fosterId));
@@ -19,8 +18,7 @@ export const useFosterHome = (fosterId: string) =>
   useFosterHomes().find(({ id }) => id === fosterId);
 
 /** The fosters that match a search, each with its dogs. */
-export function useFosterSearch(typed: string) {
-  const query = useDeferredValue(typed);
+export function useFosterSearch(query: string) {
   const homes = useFosterHomes();
   return useMemo(() => searchFosters(homes, query), [homes, query]);
 }

@@ -1,8 +1,7 @@
 import { dogsAppliedFor, knownPeople, typedContactKeys } from '@dogear/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useSettledDogs } from './use-all-dogs';
-import { useLocalRescue, useRescue } from './use-rescue';
+import { useAllDogs, useLocalRescue, useRescue } from './use-rescue';
 
 // A stand-in number, such as the rescue's own, can be on hundreds of applications.
 const FILES_READ = 12;
@@ -10,7 +9,7 @@ const FILES_READ = 12;
 /** The people behind a phone or an email. `unread` are further dogs whose files are not at hand. */
 export function useKnownPeople(phone: string, email: string) {
   const rescue = useLocalRescue();
-  const dogs = useSettledDogs();
+  const dogs = useAllDogs();
   const files = useRescue((state) => state.files);
   const fosters = useRescue((state) => state.fosters);
   const keys = useMemo(() => typedContactKeys({ phone, email }), [phone, email]);

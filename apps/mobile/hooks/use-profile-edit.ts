@@ -34,10 +34,10 @@ export function useProfileEdit(dog: Dog, entryId: string | undefined, onSaved: (
     await rescue.submit({ type: 'updateDog', dogId: dog.id, body }, entryId);
   }
 
-  const { run, busy } = useAction(async () => {
+  const { run, busy, isRunning } = useAction(async () => {
     if (sheet.firstFault()) return;
     await sendChanges();
     onSaved();
   });
-  return { sheet, save: run, saving: busy, formState: { isDirty } };
+  return { sheet, save: run, saving: busy, mayLeave: isRunning, formState: { isDirty } };
 }

@@ -1,6 +1,6 @@
 import type { LocalRescue, RescueState } from '@dogear/client';
-import { createContext, useContext } from 'react';
-import { useStore } from 'zustand';
+import { useNavigation } from '@react-navigation/native';
+import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
 
 export const RescueContext = createContext<LocalRescue | null>(null);
 
@@ -11,9 +11,28 @@ export function useLocalRescue(): LocalRescue {
   return rescue;
 }
 
-/** Reads the phone's copy. The selector must return something stored, or a plain value. */
-export const useRescue = <Selected>(select: (state: RescueState) => Selected) =>
-  useStore(useLocalRescue().store, select);
+/**
+ * Reads the phone's copy. The selector must return something stored, or a plain value.
+ * A covered screen catches up when it is shown again, so an edit draws only the one in sight.
+ */
+export function useRescue<Selected>(select: (state: RescueState) => Selected): Selected {
+  const { store } = useLocalRescue();
+  const screen = useNavigation();
+  const whileInSight = useCallback(
+    (redraw: () => void) => {
+      const stopReading = store.subscribe(() => screen.isFocused() && redraw());
+      const stopWatching = screen.addListener('focus', redraw);
+      return () => {
+        stopReading();
+        stopWatching();
+      };
+    },
+    [screen, store],
+  );
+  return useSyncExternalStore(whileInSight, () => select(store.getState()));
+}
+
+export const useAllDogs = () => useRescue((state) => state.dogs);
 
 export const useIsAdmin = () => useRescue(({ member }) => member.role === 'admin');
 

@@ -32,6 +32,6 @@ export function useTypedForm<Typed extends FieldValues, Read>({
     return named.length > 0;
   }
 
-  const { run, busy } = useAction(() => form.handleSubmit(onSave)(), showUnderFields);
-  return { ...form, save: () => void run(), saving: busy };
+  const { run, busy, isRunning } = useAction(() => form.handleSubmit(onSave)(), showUnderFields);
+  return { ...form, save: () => void run(), saving: busy, mayLeave: isRunning };
 }

@@ -1,6 +1,6 @@
 import { searchDogs, type DogSummary } from '@dogear/domain';
 import { partition, xor } from 'es-toolkit/array';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DogAvatar } from '@/components/pictures/DogAvatar';
 import { AppDialog } from '@/components/ui/AppDialog';
@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Rows } from '@/components/ui/RowGroup';
 import { SearchField } from '@/components/ui/SearchField';
 import { Tick } from '@/components/ui/Tick';
-import { useRescue } from '@/hooks/use-rescue';
+import { useAllDogs } from '@/hooks/use-rescue';
 import { t } from '@/lib/i18n';
 import { dotted } from '@/lib/wording/dogs';
 import { size, space } from '@/theme/tokens';
@@ -35,10 +35,10 @@ export function DogChooser({
   onChoose,
   onClose,
 }: DogChooserProps) {
-  const dogs = useRescue((state) => state.dogs);
+  const dogs = useAllDogs();
   const [typed, setTyped] = useState('');
   const [ticked, setTicked] = useState(initial);
-  const found = searchDogs(dogs, { q: useDeferredValue(typed) }).filter(offers);
+  const found = searchDogs(dogs, { q: typed }).filter(offers);
   const ordered = partition(found, (dog) =>
     Boolean(initial?.includes(dog.id) || leads?.(dog)),
   ).flat();

@@ -1,7 +1,7 @@
 import { microchipSchema } from '@dogear/domain';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
-import { useSettledDogs } from '@/hooks/use-all-dogs';
+import { useAllDogs } from '@/hooks/use-rescue';
 import { useAnswer } from '@/hooks/use-answer';
 import { useStack } from '@/hooks/use-go';
 import { t } from '@/lib/i18n';
@@ -18,7 +18,7 @@ export function MicrochipAnswer({ name = 'microchip', dogId }: MicrochipAnswerPr
   const typed = useAnswer(name);
   const value = microchipSchema.safeParse(typed).data;
   const cleaned = value && value !== typed;
-  const dogs = useSettledDogs();
+  const dogs = useAllDogs();
   const holder = value
     ? dogs.find((dog) => dog.keys.chip === value && dog.id !== dogId && !dog.draft)
     : null;

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
 import { Rows } from '@/components/ui/RowGroup';
-import { useSettledDogs } from '@/hooks/use-all-dogs';
+import { useAllDogs } from '@/hooks/use-rescue';
 import { useAnswerSheet, useSheet } from '@/hooks/use-answer';
 import { usePalette } from '@/hooks/use-palette';
 import { t } from '@/lib/i18n';
@@ -54,7 +54,7 @@ export function LooksAnswer({
   field,
   ...answer
 }: { field: SuggestedField } & Partial<AnswerTextProps>) {
-  const dogs = useSettledDogs();
+  const dogs = useAllDogs();
   const values = useMemo(() => knownValues(field, dogs), [field, dogs]);
   return (
     <SuggestedAnswer name={field} label={t(`dogs.field.${field}`)} values={values} {...answer} />

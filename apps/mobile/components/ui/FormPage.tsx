@@ -8,7 +8,13 @@ import { Page, type PageProps } from './Page';
 
 interface FormPageProps extends PageProps {
   /** From `useTypedForm`, whose `onSave` leaves the page. */
-  form: { save: () => void; saving: boolean; formState: { isDirty: boolean } };
+  form: {
+    save: () => void;
+    saving: boolean;
+    /** Whether it is the form's own work, such as saving, that is leaving the page just now. */
+    mayLeave: () => boolean;
+    formState: { isDirty: boolean };
+  };
   saveLabel?: string;
   danger?: boolean;
 }
@@ -24,7 +30,9 @@ export function FormPage({
 }: FormPageProps) {
   const stack = useStack();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  usePreventRemove(form.formState.isDirty && !form.saving, ({ data }) => setLeaving(data.action));
+  usePreventRemove(form.formState.isDirty, ({ data: { action } }) =>
+    form.mayLeave() ? stack.dispatch(action) : setLeaving(action),
+  );
 
   return (
     <Page

@@ -22,6 +22,8 @@ const Gap = () => <View style={styles.gap} />;
 const idOf = ({ id }: { id: string }) => id;
 // Otherwise the list chases its first row while a search reorders it.
 const STAY_PUT = { disabled: true };
+/** As on a phone. In a browser the list would draw twice as far. */
+const DRAWN_AHEAD = 250;
 
 /** A tab that is one long list, of which only the rows in view are drawn. */
 export function ListPage<Item extends { id: string }>({
@@ -38,6 +40,7 @@ export function ListPage<Item extends { id: string }>({
       <FlashList
         {...list}
         keyExtractor={idOf}
+        drawDistance={DRAWN_AHEAD}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={STAY_PUT}
         contentContainerStyle={styles.content}

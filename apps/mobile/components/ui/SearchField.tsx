@@ -1,4 +1,5 @@
 import { limits } from '@dogear/domain';
+import { startTransition, useOptimistic } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
 import { t } from '@/lib/i18n';
@@ -12,8 +13,15 @@ interface SearchFieldProps {
   onChange: (text: string) => void;
 }
 
-export function SearchField({ label, value, onChange }: SearchFieldProps) {
+/** Shows each letter at once. What `onChange` redraws follows, and gives way to the next letter. */
+export function SearchField({ label, value: searched, onChange }: SearchFieldProps) {
   const palette = usePalette();
+  const [value, showAtOnce] = useOptimistic(searched);
+  const search = (text: string) =>
+    startTransition(() => {
+      showAtOnce(text);
+      onChange(text);
+    });
   return (
     <View style={styles.frame}>
       <TextInput
@@ -22,7 +30,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
         placeholder={label}
         placeholderTextColor={palette.muted}
         value={value}
-        onChangeText={onChange}
+        onChangeText={search}
         maxLength={limits.shortText}
         autoCapitalize="none"
         autoCorrect={false}
@@ -42,7 +50,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
             look="plain"
             icon="close-circle"
             label={t('common.clearSearch')}
-            onPress={() => onChange('')}
+            onPress={() => search('')}
           />
         </View>
       )}

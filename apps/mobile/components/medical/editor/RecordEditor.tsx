@@ -54,7 +54,7 @@ export function RecordEditor({ file, job }: { file: DogFile; job: EditorJob }) {
     <FormPage
       scrollRef={scrollRef}
       title={t(`medical.editor.title.${purpose}`)}
-      form={{ ...form, saving: form.saving || deletion.busy }}
+      form={{ ...form, mayLeave: () => form.mayLeave() || deletion.isRunning() }}
     >
       <RecordFields editor={editor} />
       {saved && <DeleteRecord record={saved} onDelete={deletion.run} />}
