@@ -100,3 +100,23 @@ test('a tablet turned narrow keeps the open dog, and a note being typed', async 
   await button(page, 'Back').click();
   await expect(button(page, /^Biscuit On Hold/)).toBeVisible();
 });
+
+test('a list can shrink while the browser is still measuring its rows', async ({ page, admin }) => {
+  for (const name of ['Ace', 'Bo', 'Cleo', 'Zed']) await admin.addDog({ name });
+  await page.clock.install();
+  await signIn(page, admin);
+  await openTab(page, 'Dogs');
+  await expect(rows(page)).toHaveCount(4);
+
+  // The list and then its rows report a new size from timers. The search comes before the last.
+  const drawFrame = () => page.screenshot();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.setViewportSize(viewports.smallPhone);
+  await drawFrame();
+  await page.clock.runFor(1);
+  await drawFrame();
+  await page.getByRole('searchbox').fill('zed');
+  await expect(rows(page)).toHaveCount(1);
+  await page.clock.runFor(100);
+  await expect(button(page, /^Zed/)).toBeVisible();
+});

@@ -1,7 +1,8 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/theme/tokens';
+import { ListCell, ListOfCells } from './ListCell';
 import { LargeTitle } from './PageBar';
 import { PageFrame } from './PageFrame';
 
@@ -34,25 +35,30 @@ export function ListPage<Item extends { id: string }>({
   empty,
   ...list
 }: ListPageProps<Item>) {
+  const ref = useRef<FlashListRef<Item>>(null);
   return (
     <PageFrame>
       {bar}
-      <FlashList
-        {...list}
-        keyExtractor={idOf}
-        drawDistance={DRAWN_AHEAD}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={STAY_PUT}
-        contentContainerStyle={styles.content}
-        ItemSeparatorComponent={Gap}
-        ListEmptyComponent={empty}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <LargeTitle title={title} actions={actions} />
-            {children}
-          </View>
-        }
-      />
+      <ListOfCells value={ref}>
+        <FlashList
+          {...list}
+          ref={ref}
+          CellRendererComponent={ListCell}
+          keyExtractor={idOf}
+          drawDistance={DRAWN_AHEAD}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={STAY_PUT}
+          contentContainerStyle={styles.content}
+          ItemSeparatorComponent={Gap}
+          ListEmptyComponent={empty}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              <LargeTitle title={title} actions={actions} />
+              {children}
+            </View>
+          }
+        />
+      </ListOfCells>
     </PageFrame>
   );
 }
