@@ -126,3 +126,13 @@ test('on a tablet a foster opens beside the list, and an edit keeps a teammateâ€
     .poll(() => admin.api.call('getFoster', { fosterId }))
     .toMatchObject({ address: '12 Oak Lane', notes: 'No cats' });
 });
+
+test('a notes field grows to show all of a long note', async ({ page, admin }) => {
+  await signIn(page, admin);
+  await openTab(page, 'Fosters');
+  await button(page, 'New foster').click();
+  const notes = field(page, 'Notes');
+  await notes.fill('Has a fenced yard and two cats. '.repeat(30));
+  const hidden = () => notes.evaluate((box) => box.scrollHeight - box.clientHeight);
+  await expect.poll(hidden).toBe(0);
+});

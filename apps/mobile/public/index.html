@@ -22,6 +22,9 @@
         overflow: hidden;
         background: #f2f2f7;
       }
+      textarea {
+        field-sizing: content;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #000000;
