@@ -3,6 +3,7 @@ import { NoDogs } from '@/components/dogs/NoDogs';
 import { DraftList } from '@/components/intake/DraftList';
 import { HeartwormAlerts } from '@/components/medical/HeartwormAlerts';
 import { OtherCareList } from '@/components/medical/OtherCareList';
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Page } from '@/components/ui/Page';
 import { useGo, useStack } from '@/hooks/use-go';
@@ -38,7 +39,13 @@ export function DashboardScreen() {
       <CountCards />
       {hasDogs && <HeartwormAlerts />}
       <DraftList />
-      {hasDogs ? <OtherCareList /> : <NoDogs />}
+      {hasDogs ? (
+        <BelowTheFold>
+          <OtherCareList />
+        </BelowTheFold>
+      ) : (
+        <NoDogs />
+      )}
     </Page>
   );
 }

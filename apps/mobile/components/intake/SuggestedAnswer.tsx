@@ -55,7 +55,11 @@ export function LooksAnswer({
   ...answer
 }: { field: SuggestedField } & Partial<AnswerTextProps>) {
   const dogs = useAllDogs();
-  const values = useMemo(() => knownValues(field, dogs), [field, dogs]);
+  const typedInto = useSheet(({ latest }) => latest === (answer.name ?? field));
+  const values = useMemo(
+    () => (typedInto ? knownValues(field, dogs) : []),
+    [typedInto, field, dogs],
+  );
   return (
     <SuggestedAnswer name={field} label={t(`dogs.field.${field}`)} values={values} {...answer} />
   );

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import i18next from 'i18next';
 import account from './locales/en/account.json';
 import changes from './locales/en/changes.json';
@@ -43,4 +44,9 @@ void i18next.init({
   interpolation: { escapeValue: false },
 });
 
-export const { t } = i18next;
+const lookUp = i18next.t as (key: string, values?: object) => string;
+// A dog's page asks for some 200 phrases, and most take no values.
+const fixedPhrase = memoize((key: string) => lookUp(key));
+
+export const t = ((key: string, values?: object) =>
+  values ? lookUp(key, values) : fixedPhrase(key)) as typeof i18next.t;
