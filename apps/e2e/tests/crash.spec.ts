@@ -1,5 +1,4 @@
-import { button, heading, openDogNamed, signIn } from '../support/app.ts';
-import { backToDashboard } from '../support/medical.ts';
+import { button, heading, openDogNamed, openTab, signIn } from '../support/app.ts';
 import { goOffline, goOnline } from '../support/offline.ts';
 import { expectStatus, pickStatus } from '../support/placement.ts';
 import { expect, test } from '../support/test.ts';
@@ -21,16 +20,19 @@ test('the error screen recovers without losing the queue', async ({ page, admin,
   await signIn(page, admin);
   await goOffline(page);
   await openDogNamed(page, 'Biscuit');
-  const mend = await breakNumbers(page);
   await pickStatus(page, 'Available');
+  await expectStatus(page, 'Available');
+  await button(page, 'Back').click();
+  const mend = await breakNumbers(page);
+  await page.getByRole('tab', { name: 'Dashboard' }).click();
   await expect(heading(page, 'Dogear hit a problem')).toBeVisible();
   await keepPicture(page, 'crash');
   expect(faults.splice(0).join()).toContain('Broken on purpose');
 
   await mend.evaluate((undo) => void undo());
   await button(page, 'Start again').click();
-  await expectStatus(page, 'Available');
-  await backToDashboard(page);
+  await openTab(page, 'Dashboard');
+  await expect(button(page, 'Available: 1')).toBeVisible();
   await expect(button(page, 'Offline · 1 change waiting')).toBeVisible();
   await goOnline(page);
   await expect
