@@ -56,6 +56,7 @@ describe('a positive test of 10 May', () => {
 
   it.each([
     ["last year's treatment", { type: 'hwTreatment', date: '2025-05-10' }],
+    ['a treatment of unknown date', { type: 'hwTreatment', date: TODAY, dateUnknown: true }],
     ['an open step due before it', doxy('2026-05-09')],
     ['doxycycline with nothing due', { type: 'doxy', date: '2026-05-11' }],
     ['a negative test the same day', tested('negative', '2026-05-10')],

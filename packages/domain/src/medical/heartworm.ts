@@ -48,9 +48,12 @@ export function heartwormDuesOf(records: MedicalRecord[]): HeartwormDue[] {
     dueDate: step.nextDue,
     task: taskAfter(step),
   }));
+  const treatments = records.filter(
+    ({ type, dateUnknown }) => type === 'hwTreatment' && !dateUnknown,
+  );
   const unanswered = standingPositives(records).find(
     (test) =>
-      !records.some(({ type, date }) => type === 'hwTreatment' && date >= test.date) &&
+      !treatments.some(({ date }) => date >= test.date) &&
       !steps.some(({ nextDue }) => nextDue >= test.date),
   );
   return unanswered
