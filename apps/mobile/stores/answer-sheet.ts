@@ -1,5 +1,6 @@
 import {
   pinnedTo,
+  withDatesFollowing,
   type Day,
   type FieldErrors,
   type IntakeHistory,
@@ -52,7 +53,8 @@ export function createAnswerSheet({ answers, read, onWrite }: SheetOptions) {
   const current = () => store.getState().answers;
 
   function write(typed: RawAnswers, latest: string | null) {
-    const changed = pinnedTo(todayStore.getState(), typed);
+    const today = todayStore.getState();
+    const changed = withDatesFollowing(current(), pinnedTo(today, typed), today);
     store.setState({ ...checked({ ...current(), ...changed }), latest, typing: latest !== null });
     onWrite?.(changed);
   }

@@ -1,4 +1,4 @@
-import type { HistorySlot } from '@dogear/domain';
+import { offeredDate, type HistorySlot } from '@dogear/domain';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Glyph } from '@/components/ui/Glyph';
@@ -24,7 +24,8 @@ export function HistoryDate({ slot, what, expires }: HistoryDateProps) {
   const name = `${slot}Date`;
   const unknown = !useAnswer(name).trim();
   const nextDue = useSheet(({ history }) => history?.[slot]?.nextDue);
-  const toggle = () => sheet.pick({ [name]: unknown ? sheet.answers().intakeDate || today : '' });
+  const toggle = () =>
+    sheet.pick(unknown ? offeredDate(slot, sheet.answers().intakeDate || today) : { [name]: '' });
   return (
     <View style={styles.date}>
       <AnswerText dated name={name} label={t('intake.medical.date', { what })} />

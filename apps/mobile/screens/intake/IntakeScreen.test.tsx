@@ -31,6 +31,15 @@ test('an offline intake resumes where the app was killed, and its littermates fo
   await expectDogs(rescue, [{ name: 'Biscuit' }, { name: 'Crumb' }]);
 });
 
+test('a vaccine that was tapped follows a corrected intake date', async () => {
+  await (await fakeRescue()).open();
+  await biscuitAtStepThree();
+  await tap('Step 2: Source and intake');
+  await type('Intake date', '6/1/2025');
+  await tap('Next');
+  expect(await screen.findByDisplayValue('6/1/2025')).toHaveAccessibleName(/Rabies/);
+});
+
 test('a finish that the server refused reopens in the wizard with its answers', async () => {
   const rescue = await fakeRescue();
   await rescue.open();

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Day } from '../common/day.ts';
 import { derivedId } from '../common/ids.ts';
-import { optionalTypedDay } from '../common/typed-day.ts';
+import { optionalTypedDay, typedDay } from '../common/typed-day.ts';
 import { coreVaccines } from '../medical/products.ts';
 import { stepsOfPlan } from '../medical/record-form-changes.ts';
 import { recordFields, type RecordEntry } from '../medical/record-inputs.ts';
@@ -111,14 +111,32 @@ export function answersOfHistory(dogId: string, records: RecordEntry[]): RawAnsw
   return answers;
 }
 
+/** A date that the wizard filled in. Its copy tells later whether the user has changed it. */
+export const offeredDate = (slot: HistorySlot, date: string): RawAnswers => ({
+  [`${slot}Date`]: date,
+  [`${slot}OfferedDate`]: date,
+});
+
+const isAsOffered = (answers: RawAnswers, slot: HistorySlot) =>
+  answers[`${slot}Date`] === answers[`${slot}OfferedDate`];
+
 /**
  * A tap in step 3, with the date that it offers: the intake's, but unknown for what usually lies
  * long before it. A date that the user gave stays.
  */
 export function historyTap(answers: RawAnswers, slot: HistorySlot, answer: string): RawAnswers {
-  const offerFor = (given?: string) =>
-    slot === 'spayNeuter' || given === 'inTreatment' ? '' : (answers.intakeDate ?? '');
-  const date = answers[`${slot}Date`];
-  const untouched = date === undefined || date === offerFor(answers[slot]);
-  return { [slot]: answer, [`${slot}Date`]: untouched ? offerFor(answer) : date };
+  const date = slot === 'spayNeuter' || answer === 'inTreatment' ? '' : (answers.intakeDate ?? '');
+  return { [slot]: answer, ...(isAsOffered(answers, slot) && offeredDate(slot, date)) };
+}
+
+/** Changed answers, with the dates that were copied from the intake's following a correction of it. */
+export function withDatesFollowing(
+  answers: RawAnswers,
+  changed: RawAnswers,
+  today: Day,
+): RawAnswers {
+  const { intakeDate } = changed;
+  if (!intakeDate || !typedDay(today).safeParse(intakeDate).success) return changed;
+  const copies = slots.filter((slot) => answers[`${slot}Date`] && isAsOffered(answers, slot));
+  return Object.assign({}, ...copies.map((slot) => offeredDate(slot, intakeDate)), changed);
 }

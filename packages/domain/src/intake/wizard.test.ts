@@ -5,6 +5,7 @@ import {
   addsToFile,
   answersOfFinish,
   historyTap,
+  withDatesFollowing,
   littermateIntakes,
   readIntake,
   readLittermates,
@@ -88,15 +89,36 @@ describe('the medical history', () => {
     expect(Object.keys(errors)).toEqual(['treatmentDate']);
   });
 
+  const tap = (answers, slot, choice) => ({
+    ...withName(answers),
+    ...historyTap(withName(answers), slot, choice),
+  });
+
   it("offers the intake's date with a tap, except for what lies long before it", () => {
-    const tap = (answers, slot, choice) =>
-      historyTap(withName(answers), slot, choice)[`${slot}Date`];
-    expect(tap({}, 'Rabies', 'yes')).toBe(TODAY);
-    expect(tap({ RabiesDate: '1/2/26' }, 'Rabies', 'yes')).toBe('1/2/26');
-    expect(tap({}, 'spayNeuter', 'yes')).toBe('');
-    expect(tap({ heartworm: 'positive', heartwormDate: TODAY }, 'heartworm', 'inTreatment')).toBe(
+    expect(tap({}, 'Rabies', 'yes').RabiesDate).toBe(TODAY);
+    expect(tap({ RabiesDate: '1/2/26' }, 'Rabies', 'yes').RabiesDate).toBe('1/2/26');
+    expect(tap({}, 'spayNeuter', 'yes').spayNeuterDate).toBe('');
+    expect(tap(tap({}, 'heartworm', 'positive'), 'heartworm', 'inTreatment').heartwormDate).toBe(
       '',
     );
+  });
+
+  it('moves the dates that it offered with a corrected intake date, and no others', () => {
+    const slots = ['Rabies', 'DHPP', 'Bordetella', 'spayNeuter'];
+    const tapped = slots.reduce((answers, slot) => tap(answers, slot, 'yes'), {});
+    const retyped = ['', '3', '3/1', '3/1/2', '3/1/26'].reduce(
+      (answers, intakeDate) => ({
+        ...answers,
+        ...withDatesFollowing(answers, { intakeDate }, TODAY),
+      }),
+      { ...tapped, DHPPDate: '1/2/26', BordetellaDate: '' },
+    );
+    expect(read(retyped).history).toMatchObject({
+      Rabies: { date: '2026-03-01', nextDue: '2027-03-01' },
+      DHPP: { date: '2026-01-02' },
+      Bordetella: { dateUnknown: true },
+      spayNeuter: { dateUnknown: true },
+    });
   });
 });
 
