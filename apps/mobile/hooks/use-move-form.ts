@@ -1,14 +1,12 @@
 import type { Edit } from '@dogear/client';
-import { limits, plainText, Refusal, typedDay, type Day } from '@dogear/domain';
-import { useState } from 'react';
+import { limits, plainText, typedDay, type Day } from '@dogear/domain';
 import { z } from 'zod';
-import { describeFailure } from '@/lib/feedback/failure';
 import { toastDone } from '@/lib/feedback/toast';
 import { t } from '@/lib/i18n';
 import { spellDay } from '@/lib/wording/dates';
+import { useDialogForm } from './use-dialog-form';
 import { useLocalRescue } from './use-rescue';
 import { useToday } from './use-today';
-import { useTypedForm } from './use-typed-form';
 
 export interface MoveFormOptions<Answer extends string> {
   editsOf: (told: { answer: Answer; date: Day; note: string }) => Edit | Edit[];
@@ -24,9 +22,7 @@ export function useMoveForm<Answer extends string>(
 ) {
   const rescue = useLocalRescue();
   const today = useToday();
-  // A toast would be drawn under the dialog.
-  const [failure, setFailure] = useState<string | null>(null);
-  const form = useTypedForm({
+  return useDialogForm({
     schema: z.object({
       answer: z
         .string()
@@ -36,17 +32,9 @@ export function useMoveForm<Answer extends string>(
     }),
     initial: { answer: '', date: spellDay(today), note: '' },
     async onSave({ answer, date, note }) {
-      setFailure(null);
-      try {
-        await rescue.submit(editsOf({ answer, date, note }));
-      } catch (error) {
-        const fields = Object.keys((error instanceof Refusal && error.fields) || {});
-        if (fields.some((path) => path.endsWith('date'))) throw error;
-        return setFailure(describeFailure(error));
-      }
+      await rescue.submit(editsOf({ answer, date, note }));
       onClose();
       toastDone(done);
     },
   });
-  return { ...form, failure };
 }

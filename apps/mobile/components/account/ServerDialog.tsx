@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 import { z } from 'zod';
-import { AppDialog } from '@/components/ui/AppDialog';
+import { FormDialog } from '@/components/ui/FormDialog';
 import { FormText } from '@/components/ui/FormFields';
-import { useTypedForm } from '@/hooks/use-typed-form';
+import { useDialogForm } from '@/hooks/use-dialog-form';
 import { serverAddressSchema } from '@/lib/api/server-address';
 import { t } from '@/lib/i18n';
 import { useSession } from '@/stores/session';
@@ -12,7 +12,7 @@ const schema = z.object({ address: serverAddressSchema });
 
 export function ServerDialog({ onClose }: { onClose: () => void }) {
   const current = useSession((session) => session.serverUrl);
-  const { control, save } = useTypedForm({
+  const form = useDialogForm({
     schema,
     initial: { address: current },
     async onSave({ address }) {
@@ -23,20 +23,16 @@ export function ServerDialog({ onClose }: { onClose: () => void }) {
     },
   });
   return (
-    <AppDialog
-      title={t('account.server.title')}
-      onClose={onClose}
-      confirm={{ label: t('common.save'), onPress: save }}
-    >
+    <FormDialog title={t('account.server.title')} onClose={onClose} form={form}>
       <FormText
-        control={control}
+        control={form.control}
         name="address"
         keyboard="url"
         autoFocus
         label={t('account.server.label')}
         hint={t('account.server.hint')}
-        onSubmit={save}
+        onSubmit={form.save}
       />
-    </AppDialog>
+    </FormDialog>
   );
 }

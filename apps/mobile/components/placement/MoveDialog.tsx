@@ -1,11 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard } from 'react-native';
-import { AppDialog } from '@/components/ui/AppDialog';
-import { Callout } from '@/components/ui/Callout';
 import { Chips, type Choice } from '@/components/ui/Chips';
-import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { Field } from '@/components/ui/Field';
+import { FormDialog } from '@/components/ui/FormDialog';
 import { FormDate, FormText } from '@/components/ui/FormFields';
 import { useMoveForm, type MoveFormOptions } from '@/hooks/use-move-form';
 import { t } from '@/lib/i18n';
@@ -39,12 +36,9 @@ export function MoveDialog<Answer extends string>({
   children,
   ...move
 }: MoveDialogProps<Answer>) {
-  const { control, getValues, resetField, save, saving, failure } = useMoveForm(
-    move,
-    Boolean(choices),
-  );
+  const form = useMoveForm(move, Boolean(choices));
+  const { control, getValues, resetField } = form;
   const { field: answer, fieldState } = useController({ control, name: 'answer' });
-  const [leaving, setLeaving] = useState(false);
   const choiceOf = (value: string) => choices?.find((choice) => choice.value === value);
   const chosen = choiceOf(answer.value);
   const question = t('placement.whatHappened');
@@ -55,20 +49,15 @@ export function MoveDialog<Answer extends string>({
     answer.onChange(value);
   }
 
-  function confirm() {
-    // With the keyboard up, a message about the choice would be scrolled out of sight.
-    Keyboard.dismiss();
-    save();
-  }
-
   return (
-    <AppDialog
+    <FormDialog
       title={title}
       body={body}
-      onClose={() => (getValues('note')?.trim() ? setLeaving(true) : move.onClose())}
-      confirm={{ label: confirmLabel, busy: saving, onPress: confirm }}
+      form={form}
+      saveLabel={confirmLabel}
+      writing={() => getValues('note')}
+      onClose={move.onClose}
     >
-      {failure && <Callout tone="danger" icon="alert-circle-outline" text={failure} />}
       {children}
       {choices && (
         <Field label={question} hint={chosen?.hint} error={fieldState.error?.message}>
@@ -77,7 +66,6 @@ export function MoveDialog<Answer extends string>({
       )}
       {!chosen?.dayless && <FormDate control={control} name="date" label={dayLabel} />}
       {noteLabel && <FormText control={control} name="note" label={noteLabel} keyboard="notes" />}
-      {leaving && <DiscardDialog onDiscard={move.onClose} onClose={() => setLeaving(false)} />}
-    </AppDialog>
+    </FormDialog>
   );
 }

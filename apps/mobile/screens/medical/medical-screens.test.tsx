@@ -45,3 +45,13 @@ it("marks a step done from the timeline on the dog's page", async () => {
   await screen.findByRole('button', { name: 'Done: Injection 3 for Biscuit' });
   await saved({ step: 'injection2', doseMg: null, nextDue: daysFromNow(1) });
 });
+
+it('asks before dropping the reason that a step is no longer needed', async () => {
+  const saved = await openWith({ type: 'doxy', date: daysFromNow(-28), nextDue: daysFromNow(0) });
+  await tap(/^No longer needed: /);
+  await type('Reason', 'The vet stopped it');
+  await tap('Cancel');
+  await tap('Keep editing');
+  await tap('Save');
+  await saved({ type: 'note', notes: 'The vet stopped it' });
+});

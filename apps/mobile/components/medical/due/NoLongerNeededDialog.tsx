@@ -1,8 +1,8 @@
 import { limits, noLongerNeededSchema } from '@dogear/domain';
-import { AppDialog } from '@/components/ui/AppDialog';
+import { FormDialog } from '@/components/ui/FormDialog';
 import { FormText } from '@/components/ui/FormFields';
+import { useDialogForm } from '@/hooks/use-dialog-form';
 import { useLocalRescue } from '@/hooks/use-rescue';
-import { useTypedForm } from '@/hooks/use-typed-form';
 import { toastDone } from '@/lib/feedback/toast';
 import { t } from '@/lib/i18n';
 import type { DueDialogProps } from './due-item';
@@ -10,7 +10,7 @@ import type { DueDialogProps } from './due-item';
 export function NoLongerNeededDialog({ due, onClose, onSaved }: DueDialogProps) {
   const { dogId, recordId: followsRecordId, what, dogName } = due;
   const rescue = useLocalRescue();
-  const { control, save, saving } = useTypedForm({
+  const form = useDialogForm({
     schema: noLongerNeededSchema,
     initial: { notes: '' },
     async onSave({ notes }) {
@@ -22,20 +22,21 @@ export function NoLongerNeededDialog({ due, onClose, onSaved }: DueDialogProps) 
     },
   });
   return (
-    <AppDialog
+    <FormDialog
       title={t('medical.action.stop')}
       body={t('medical.stop.body', { what, name: dogName })}
       onClose={onClose}
-      confirm={{ label: t('common.save'), busy: saving, onPress: save }}
+      form={form}
+      writing={() => form.getValues('notes')}
     >
       <FormText
         autoFocus
-        control={control}
+        control={form.control}
         name="notes"
         label={t('medical.stop.reason')}
         hint={t('medical.stop.hint')}
         keyboard="notes"
       />
-    </AppDialog>
+    </FormDialog>
   );
 }

@@ -1,9 +1,9 @@
 import { rescheduleSchema } from '@dogear/domain';
-import { AppDialog } from '@/components/ui/AppDialog';
+import { FormDialog } from '@/components/ui/FormDialog';
 import { FormDate } from '@/components/ui/FormFields';
+import { useDialogForm } from '@/hooks/use-dialog-form';
 import { useLocalRescue } from '@/hooks/use-rescue';
 import { useToday } from '@/hooks/use-today';
-import { useTypedForm } from '@/hooks/use-typed-form';
 import { toastDone } from '@/lib/feedback/toast';
 import { t } from '@/lib/i18n';
 import { spellDay } from '@/lib/wording/dates';
@@ -12,7 +12,7 @@ import type { DueDialogProps } from './due-item';
 export function RescheduleDialog({ due, onClose, onSaved }: DueDialogProps) {
   const { dogId, recordId, what, dogName: name } = due;
   const rescue = useLocalRescue();
-  const { control, save, saving } = useTypedForm({
+  const form = useDialogForm({
     schema: rescheduleSchema(useToday()),
     initial: { nextDue: spellDay(due.dueDate) },
     async onSave(body) {
@@ -22,19 +22,19 @@ export function RescheduleDialog({ due, onClose, onSaved }: DueDialogProps) {
     },
   });
   return (
-    <AppDialog
+    <FormDialog
       title={t('medical.action.reschedule')}
       body={t('medical.reschedule.body', { what, name, day: spellDay(due.dueDate) })}
       onClose={onClose}
-      confirm={{ label: t('common.save'), busy: saving, onPress: save }}
+      form={form}
     >
       <FormDate
         allowFuture
-        control={control}
+        control={form.control}
         name="nextDue"
         label={t('medical.reschedule.date')}
-        onSubmit={save}
+        onSubmit={form.save}
       />
-    </AppDialog>
+    </FormDialog>
   );
 }
