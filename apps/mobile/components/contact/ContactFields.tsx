@@ -29,7 +29,7 @@ export function ContactFields({ isNew, recognition, children }: ContactFieldsPro
           autoFocus={isNew}
           hint={isNew ? t('placement.contact.onlyName') : undefined}
         />
-        <FormText {...bound('phone')} {...leadsTo('email')} keyboard="figures" />
+        <FormText {...bound('phone')} {...leadsTo('email')} keyboard="phone" />
         <FormText {...bound('email')} {...leadsTo('address')} keyboard="email" />
         {recognition}
         <FormText {...bound('address')} keyboard="name" />

@@ -1,5 +1,7 @@
 import { createContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { usePalette } from '@/hooks/use-palette';
 import { size } from '@/theme/tokens';
@@ -21,14 +23,22 @@ interface SplitPanesProps {
 export function SplitPanes({ list, detail, unchosen, onCloseDetail }: SplitPanesProps) {
   const wide = useIsWide();
   const borderColor = usePalette().hairline;
+  const insets = useSafeAreaInsets();
+  useAndroidBack(!wide && detail ? onCloseDetail : null);
   const narrowList = detail ? styles.covered : styles.whole;
   return (
     <View style={styles.panes}>
-      <View style={wide ? [styles.list, { borderColor }] : narrowList}>{list}</View>
+      <View style={wide ? [styles.list, { borderColor }] : narrowList}>
+        <SafeAreaInsetsContext value={wide ? { ...insets, right: 0 } : insets}>
+          {list}
+        </SafeAreaInsetsContext>
+      </View>
       {(wide || Boolean(detail)) && (
         <View style={styles.whole}>
           <DetailPane value={{ besideList: wide, onBack: onCloseDetail }}>
-            {detail || unchosen}
+            <SafeAreaInsetsContext value={wide ? { ...insets, left: 0 } : insets}>
+              {detail || unchosen}
+            </SafeAreaInsetsContext>
           </DetailPane>
         </View>
       )}

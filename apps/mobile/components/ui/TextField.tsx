@@ -1,11 +1,14 @@
 import { useId, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
+import { Platform, StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { usePalette } from '@/hooks/use-palette';
 import { corner, size, space, textStyles } from '@/theme/tokens';
 import { Field, type FieldProps } from './Field';
 
 const uncorrected = { autoCorrect: false, spellCheck: false } as const;
+
+// Android has no such keyboard, but adds a row of digits for this kind.
+const digitsAndLetters = Platform.OS === 'android' ? 'visible-password' : 'numbers-and-punctuation';
 
 /** The right keyboard for each kind of value. */
 const keyboards = {
@@ -16,8 +19,10 @@ const keyboards = {
   url: { inputMode: 'url', autoCapitalize: 'none', ...uncorrected },
   secret: { autoCapitalize: 'none', ...uncorrected },
   code: { autoCapitalize: 'characters', ...uncorrected },
-  /** Mostly digits, with letters in reach: `19 kg`, `8 weeks`, a chip, a phone's extension. */
-  figures: { keyboardType: 'numbers-and-punctuation', autoCapitalize: 'none', ...uncorrected },
+  /** Mostly digits, with letters in reach: `19 kg`, `8 weeks`, a date or a chip. */
+  figures: { keyboardType: digitsAndLetters, autoCapitalize: 'none', ...uncorrected },
+  // iOS's phone pad has no key that leads to the next field.
+  phone: { keyboardType: Platform.OS === 'ios' ? digitsAndLetters : 'phone-pad', ...uncorrected },
   decimal: { inputMode: 'decimal' },
 } satisfies Record<string, Partial<TextInputProps>>;
 
@@ -37,7 +42,6 @@ export interface TextFieldProps
   value: string;
   onChange: (text: string) => void;
   keyboard?: keyof typeof keyboards;
-  onFocus?: () => void;
   onBlur?: () => void;
   /** The return key was pressed. */
   onSubmit?: () => void;
