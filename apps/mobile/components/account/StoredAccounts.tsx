@@ -1,7 +1,7 @@
 import type { Account } from '@dogear/domain';
 import { useState } from 'react';
+import { UnsentWarning } from '@/components/settings/UnsentWarning';
 import { AskDialog } from '@/components/ui/AskDialog';
-import { Callout } from '@/components/ui/Callout';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useAction } from '@/hooks/use-action';
@@ -46,13 +46,7 @@ export function StoredAccounts() {
           onConfirm={() => remove(asking.account)}
           onClose={() => setAsking(null)}
         >
-          {asking.work !== '' && (
-            <Callout
-              tone="warning"
-              icon="alert"
-              text={t('settings.unsent.warning', { work: asking.work })}
-            />
-          )}
+          {asking.work !== '' && <UnsentWarning work={asking.work} />}
         </AskDialog>
       )}
     </>

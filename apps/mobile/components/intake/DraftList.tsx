@@ -1,9 +1,8 @@
 import { listedDraftIds } from '@dogear/client';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/shallow';
+import { FewRows } from '@/components/ui/FewRows';
 import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { useStack } from '@/hooks/use-go';
 import { useLocalRescue, useRescue } from '@/hooks/use-rescue';
 import { useToday } from '@/hooks/use-today';
@@ -44,22 +43,10 @@ function DraftRow({ draftId }: { draftId: string }) {
 
 export function DraftList() {
   const ids = useRescue(useShallow(listedDraftIds));
-  const [all, setAll] = useState(false);
-  const shown = all || ids.length <= SHOWN_AT_FIRST + 1 ? ids : ids.slice(0, SHOWN_AT_FIRST);
   return (
-    <RowGroup label={t('intake.drafts.title')}>
-      {shown.map((id) => (
-        <DraftRow key={id} draftId={id} />
-      ))}
-      {shown.length < ids.length && (
-        <ListRow
-          tone="action"
-          title={t('intake.drafts.showAll', { drafts: ids.length })}
-          trailing={null}
-          onPress={() => setAll(true)}
-        />
-      )}
-    </RowGroup>
+    <FewRows label={t('intake.drafts.title')} items={ids} few={SHOWN_AT_FIRST}>
+      {(id) => <DraftRow key={id} draftId={id} />}
+    </FewRows>
   );
 }
 

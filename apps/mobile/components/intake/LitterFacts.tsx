@@ -7,11 +7,12 @@ import { useToday } from '@/hooks/use-today';
 import { t } from '@/lib/i18n';
 import { spellDay } from '@/lib/wording/dates';
 import { dotted, spellAge } from '@/lib/wording/dogs';
+import { recordTitle } from '@/lib/wording/medical';
 
 /** What every littermate will share with this dog. */
 export function LitterFacts({ file }: { file: DogFile }) {
   const { dog } = file;
-  const given = litterRecords(file).map(({ name, type }) => name ?? t(`medical.type.${type}`));
+  const given = litterRecords(file).map(recordTitle);
   const facts = dotted(
     dog.breed,
     spellAge(dog, useToday()),

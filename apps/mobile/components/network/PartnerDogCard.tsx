@@ -1,6 +1,6 @@
 import type { PartnerDog } from '@dogear/domain';
 import { StyleSheet, View } from 'react-native';
-import { ServerPicture } from '@/components/pictures/ServerPicture';
+import { PictureLayer } from '@/components/pictures/PictureLayer';
 import { AppText } from '@/components/ui/AppText';
 import { Glyph } from '@/components/ui/Glyph';
 import { useCardStyle } from '@/components/ui/Panel';
@@ -29,7 +29,8 @@ export function PartnerDogCard({ dog }: { dog: PartnerDog }) {
             aria-label={t('network.partner.photo', { name: dog.name })}
             style={StyleSheet.absoluteFill}
           >
-            <ServerPicture path={dog.photoUrl} style={StyleSheet.absoluteFill} />
+            {/* Not kept on the device, since it may stop being shared. */}
+            <PictureLayer place={{ path: dog.photoUrl, cached: false }} />
           </View>
         )}
       </View>

@@ -6,6 +6,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { t } from '@/lib/i18n';
 import { spellOutcome } from '@/lib/wording/placement';
+import { AdoptButton } from './AdoptButton';
 import { EditAdopterButton } from './EditAdopterButton';
 import type { PlacementPartProps } from './PlacementDialog';
 
@@ -31,15 +32,7 @@ export function AdopterCard({ file, onAsk }: PlacementPartProps) {
             label={t('placement.end.action')}
             onPress={() => onAsk({ to: 'endApplication', adopter })}
           />
-          {isInCare(file.dog) && (
-            <ActionButton
-              compact
-              look="plain"
-              label={t('placement.adopt.action')}
-              spokenLabel={t('placement.adopt.actionBy', { name: adopter.name })}
-              onPress={() => onAsk({ to: 'adopt', adopter })}
-            />
-          )}
+          {isInCare(file.dog) && <AdoptButton adopter={adopter} onAsk={onAsk} />}
         </CardButtons>
       )}
     </RowGroup>

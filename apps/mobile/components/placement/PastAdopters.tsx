@@ -3,13 +3,12 @@ import { useState } from 'react';
 import { CardButtons } from '@/components/contact/CardButtons';
 import { contactFacts } from '@/components/contact/contact-facts';
 import { ContactButtons } from '@/components/contact/ContactButtons';
-import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { FewRows } from '@/components/ui/FewRows';
 import { Glyph } from '@/components/ui/Glyph';
 import { ListRow } from '@/components/ui/ListRow';
-import { t } from '@/lib/i18n';
 import { spellOutcome } from '@/lib/wording/placement';
+import { AdoptButton } from './AdoptButton';
 import { EditAdopterButton } from './EditAdopterButton';
 import type { PlacementPartProps } from './PlacementDialog';
 
@@ -33,13 +32,7 @@ function PastAdopter({ adopter, file, onAsk }: PlacementPartProps & { adopter: A
           <CardButtons>
             <EditAdopterButton adopter={adopter} />
             {isInCare(file.dog) && adopter.outcome !== 'returned' && (
-              <ActionButton
-                compact
-                look="plain"
-                label={t('placement.adopt.action')}
-                spokenLabel={t('placement.adopt.actionBy', { name: adopter.name })}
-                onPress={() => onAsk({ to: 'adopt', adopter })}
-              />
+              <AdoptButton adopter={adopter} onAsk={onAsk} />
             )}
           </CardButtons>
         </>

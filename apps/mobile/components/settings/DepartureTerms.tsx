@@ -8,6 +8,7 @@ import { FormText } from '@/components/ui/FormFields';
 import { Panel } from '@/components/ui/Panel';
 import { useStack } from '@/hooks/use-go';
 import { useRescue } from '@/hooks/use-rescue';
+import { useUnsentWork } from '@/hooks/use-unsent-work';
 import { t } from '@/lib/i18n';
 import { UnsentWarning } from './UnsentWarning';
 
@@ -24,6 +25,7 @@ export function DepartureTerms<Typed extends FieldValues, Read>(
   const stack = useStack();
   const team = useRescue((state) => state.team);
   const uid = useRescue(({ member }) => member.uid);
+  const work = useUnsentWork();
   if (!team) return <Downloading />;
 
   const { name } = team.rescue;
@@ -52,7 +54,7 @@ export function DepartureTerms<Typed extends FieldValues, Read>(
   ) : (
     <>
       <Callout text={t('settings.leave.body', { name })} />
-      <UnsentWarning />
+      <UnsentWarning work={work} />
     </>
   );
 }

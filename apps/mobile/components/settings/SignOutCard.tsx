@@ -4,6 +4,7 @@ import { AskDialog } from '@/components/ui/AskDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useUnsentWork } from '@/hooks/use-unsent-work';
+import { hostOf } from '@/lib/api/server-address';
 import { t } from '@/lib/i18n';
 import { dotted } from '@/lib/wording/dogs';
 import { useSession } from '@/stores/session';
@@ -12,8 +13,8 @@ import { UnsentWarning } from './UnsentWarning';
 
 export function SignOutCard() {
   const [asking, setAsking] = useState(false);
-  const losesWork = useUnsentWork() !== '';
-  const { host } = new URL(useSession(({ serverUrl }) => serverUrl));
+  const work = useUnsentWork();
+  const host = useSession(({ serverUrl }) => hostOf(serverUrl));
   const about = dotted(
     t('settings.version', { version: Constants.expoConfig?.version }),
     t('account.server.current', { host }),
@@ -34,11 +35,11 @@ export function SignOutCard() {
           danger
           title={t('settings.signOut.title')}
           body={t('settings.signOut.body')}
-          confirmLabel={t(losesWork ? 'settings.signOut.anyway' : 'account.signOut')}
+          confirmLabel={t(work ? 'settings.signOut.anyway' : 'account.signOut')}
           onConfirm={signOut}
           onClose={() => setAsking(false)}
         >
-          {losesWork && <UnsentWarning />}
+          {work !== '' && <UnsentWarning work={work} />}
         </AskDialog>
       )}
     </>

@@ -1,9 +1,7 @@
 import { Callout } from '@/components/ui/Callout';
-import { useUnsentWork } from '@/hooks/use-unsent-work';
 import { t } from '@/lib/i18n';
 
-export function UnsentWarning() {
-  const work = useUnsentWork();
+export function UnsentWarning({ work }: { work: string }) {
   if (!work) return null;
   return <Callout tone="warning" icon="alert" text={t('settings.unsent.warning', { work })} />;
 }

@@ -6,7 +6,7 @@ import { ActionButton } from './ActionButton';
 import { DiscardDialog } from './DiscardDialog';
 import { Page, type PageProps } from './Page';
 
-interface FormPageProps extends PageProps {
+interface FormPageProps extends Omit<PageProps, 'footer'> {
   /** From `useTypedForm`, whose `onSave` leaves the page. */
   form: {
     save: () => void;
@@ -24,7 +24,6 @@ export function FormPage({
   form,
   saveLabel = t('common.save'),
   danger,
-  footer,
   children,
   ...page
 }: FormPageProps) {
@@ -38,16 +37,13 @@ export function FormPage({
     <Page
       {...page}
       footer={
-        <>
-          <ActionButton
-            look="filled"
-            danger={danger}
-            label={saveLabel}
-            busy={form.saving}
-            onPress={form.save}
-          />
-          {footer}
-        </>
+        <ActionButton
+          look="filled"
+          danger={danger}
+          label={saveLabel}
+          busy={form.saving}
+          onPress={form.save}
+        />
       }
     >
       {children}

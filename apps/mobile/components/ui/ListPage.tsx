@@ -8,7 +8,7 @@ import { PageFrame } from './PageFrame';
 
 interface ListPageProps<Item> extends Pick<
   FlashListProps<Item>,
-  'data' | 'renderItem' | 'getItemType' | 'onEndReached' | 'ListFooterComponent'
+  'data' | 'renderItem' | 'getItemType' | 'ListFooterComponent'
 > {
   title: string;
   actions?: ReactNode;

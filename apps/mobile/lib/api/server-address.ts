@@ -5,6 +5,8 @@ import { t } from '@/lib/i18n';
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
+export const hostOf = (serverUrl: string) => serverUrl.replace(/^\w+:\/\//, '');
+
 /** A server's address as people type or paste it. A release takes only https, loopback aside. */
 export const serverAddressSchema = z.string().transform((typed, context) => {
   const text = typed.trim();

@@ -1,9 +1,9 @@
 import type { Edit } from '@dogear/client';
 import { dogIdsOnRun, runFields, typedDay, type Day, type Run } from '@dogear/domain';
 import { difference } from 'es-toolkit/array';
-import { pick, pickBy } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
+import { pick } from 'es-toolkit/object';
 import { z } from 'zod';
+import { onlyChanged } from '@/lib/changes/only-changed';
 
 export const runFormSchema = (today: Day) =>
   z.object({
@@ -38,7 +38,7 @@ export function runEdits(
   before: RunValues,
   { dogIds, ...details }: RunValues,
 ): Edit[] {
-  const body = pickBy(details, (value, field) => !isEqual(value, before[field]));
+  const body = onlyChanged(before, details);
   const dogEdits = [
     ...boardingEdits(runId, difference(dogIds, before.dogIds)),
     ...difference(before.dogIds, dogIds).map((dogId): Edit => ({

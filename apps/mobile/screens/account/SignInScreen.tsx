@@ -10,6 +10,7 @@ import { FormPassword, FormText } from '@/components/ui/FormFields';
 import { Page } from '@/components/ui/Page';
 import { Panel } from '@/components/ui/Panel';
 import { useTypedForm } from '@/hooks/use-typed-form';
+import { hostOf } from '@/lib/api/server-address';
 import { t } from '@/lib/i18n';
 import type { ScreenProps } from '@/lib/routes/routes';
 import { useSession } from '@/stores/session';
@@ -24,7 +25,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     initial: { email: lapsed?.email ?? '', password: '' },
     onSave: (body) => signInWith((api) => api.call('login', { body })),
   });
-  const host = serverUrl.replace(/^\w+:\/\//, '');
+  const host = hostOf(serverUrl);
 
   return (
     <Page header="none">

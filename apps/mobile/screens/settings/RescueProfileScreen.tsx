@@ -1,5 +1,5 @@
 import { newRescueSchema, stateNames, type Rescue } from '@dogear/domain';
-import { pick, pickBy } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object';
 import { useState } from 'react';
 import { RescueFields } from '@/components/account/RescueFields';
 import { Downloading } from '@/components/ui/Absent';
@@ -11,6 +11,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { useStack } from '@/hooks/use-go';
 import { useIsAdmin, useRescue } from '@/hooks/use-rescue';
 import { useTypedForm } from '@/hooks/use-typed-form';
+import { onlyChanged } from '@/lib/changes/only-changed';
 import { toastDone } from '@/lib/feedback/toast';
 import { t } from '@/lib/i18n';
 import { changeTeam } from '@/stores/change-team';
@@ -22,8 +23,7 @@ function RescueProfileForm({ rescue }: { rescue: Rescue }) {
     schema: newRescueSchema,
     initial,
     async onSave(values) {
-      const body = pickBy(values, (value, field) => value !== initial[field]);
-      await changeTeam('updateRescue', { body });
+      await changeTeam('updateRescue', { body: onlyChanged(initial, values) });
       toastDone(t('common.saved'));
       stack.goBack();
     },

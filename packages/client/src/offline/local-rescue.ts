@@ -3,10 +3,11 @@ import { shareDraft } from './draft-sharing.ts';
 import { dropEmptyDrafts, typeIntoDraft } from './drafts.ts';
 import type { Edit } from './edit.ts';
 import { loadFiles } from './load-files.ts';
+import { oneAtATime } from './one-at-a-time.ts';
 import { openPhone, type PhoneOptions } from './phone.ts';
 import { dogIdsIn, publish } from './publish.ts';
 import { discardEntry, queueEdits, retryEntry } from './queueing.ts';
-import { oneAtATime, wipeShelf } from './shelf.ts';
+import { wipeShelf } from './shelf.ts';
 import { createSync, setReach } from './syncing.ts';
 import {
   addUploads,

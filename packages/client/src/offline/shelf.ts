@@ -1,5 +1,5 @@
 import { zip } from 'es-toolkit/array';
-import { Mutex } from 'es-toolkit/promise';
+import { oneAtATime } from './one-at-a-time.ts';
 
 /** The version of what a phone stores. Raise it only together with a migration in `openShelf`. */
 export const STORAGE_FORMAT = 1;
@@ -31,18 +31,6 @@ export interface Shelf {
   remove(keys: string[]): Promise<void>;
   /** Waits for the calls made so far, and refuses any more. */
   close(): Promise<void>;
-}
-
-export function oneAtATime() {
-  const mutex = new Mutex();
-  return async <Result>(work: () => Promise<Result>): Promise<Result> => {
-    await mutex.acquire();
-    try {
-      return await work();
-    } finally {
-      mutex.release();
-    }
-  };
 }
 
 const prefixOf = ({ uid, rescueId }: Owner) => `dogear/${uid}/${rescueId}/`;

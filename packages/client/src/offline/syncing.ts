@@ -1,8 +1,8 @@
 import { Refusal, Unreachable } from '@dogear/domain';
+import { oneAtATime } from './one-at-a-time.ts';
 import type { Phone } from './phone.ts';
 import { pull, requireSameRescue } from './pulling.ts';
 import { nextToSend, sendBatch } from './sending.ts';
-import { oneAtATime } from './shelf.ts';
 import type { ServerReach } from './state.ts';
 import { sendUploads } from './uploading.ts';
 import { dropOrphanedUploads } from './uploads.ts';

@@ -23,7 +23,6 @@ export const traits = [
 export type Trait = (typeof traits)[number];
 
 export const traitAnswers = ['yes', 'no', 'unknown'] as const;
-export type TraitAnswer = (typeof traitAnswers)[number];
 
 export const forEveryTrait = <const Value>(value: Value) =>
   Object.fromEntries(traits.map((trait) => [trait, value])) as Record<Trait, Value>;

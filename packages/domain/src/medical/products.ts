@@ -2,7 +2,6 @@ import type { Span } from '../common/day.ts';
 import { foldText } from '../common/text.ts';
 
 export const coreVaccines = ['DA2PPv', 'DHPP', 'Bordetella', 'Rabies'] as const;
-export type CoreVaccine = (typeof coreVaccines)[number];
 
 /** A product's name as it is compared, however it was spaced or capitalised. */
 export const productKey = (name: string | null) => foldText(name ?? '').replace(/[\s.®™-]/g, '');

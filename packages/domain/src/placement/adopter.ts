@@ -7,7 +7,6 @@ export type EndReason = (typeof endReasons)[number];
 
 /** `passedOver`: another applicant, or an adoption, took this one's place. */
 const adopterOutcomes = [...endReasons, 'passedOver', 'adopted', 'returned'] as const;
-export type AdopterOutcome = (typeof adopterOutcomes)[number];
 
 export const adopterSchema = z.object({
   id: z.string(),

@@ -3,22 +3,8 @@ import { useState } from 'react';
 import { AskDialog } from '@/components/ui/AskDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { useAction } from '@/hooks/use-action';
-import { useStack } from '@/hooks/use-go';
-import { useLocalRescue } from '@/hooks/use-rescue';
-import { toastDone } from '@/lib/feedback/toast';
 import { t } from '@/lib/i18n';
 import { spellInstant } from '@/lib/wording/dates';
-
-export function useDeleteRecord() {
-  const rescue = useLocalRescue();
-  const stack = useStack();
-  return useAction(async ({ dogId, id }: MedicalRecord) => {
-    await rescue.submit({ type: 'deleteRecord', dogId, recordId: id });
-    stack.goBack();
-    toastDone(t('medical.remove.done'));
-  });
-}
 
 interface DeleteRecordProps {
   record: MedicalRecord;
