@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { openSettings } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
+import { AppState } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { rootNavigation } from '@/lib/routes/routes';
 import { fakeRescue, tap } from '@/test/launch';
@@ -39,6 +40,19 @@ test('acceptance check 11: with the camera denied, Add photo explains and the li
   expect(await screen.findByRole('button', { name: 'Photo 1 of 2' })).toBeOnTheScreen();
   await rescue.expectStored('photo', 'photo');
   expect(picker.launchCameraAsync).not.toHaveBeenCalled();
+});
+
+test('the notice of a denied camera goes once it is allowed in Settings', async () => {
+  answerPermission('Camera', 'denied', { alreadyAsked: true });
+  await openBiscuit();
+  await tap('Add photo');
+  await screen.findByText(/not allowed to use the camera/);
+
+  answerPermission('Camera', 'granted', { alreadyAsked: true });
+  for (const state of ['background', 'active']) {
+    await act(async () => AppState.addEventListener.mock.calls.forEach(([, hear]) => hear(state)));
+  }
+  await waitFor(() => expect(screen.queryByText(/not allowed to use the camera/)).toBeNull());
 });
 
 test('no dialog covers the picker, and the dialog is there when nothing was picked', async () => {
