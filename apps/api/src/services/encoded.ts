@@ -1,7 +1,9 @@
 import { Readable } from 'node:stream';
 import { sumBy } from 'es-toolkit/math';
 
-const CHUNK_CHARACTERS = 120_000;
+const LONG_CHARACTERS = 120_000;
+/** The streams behind hold several chunks at once, so larger ones raise the peak of memory. */
+const CHUNK_CHARACTERS = 32_000;
 
 function* inChunks(pieces: string[]) {
   let text = '';
@@ -24,7 +26,7 @@ export class Encoded {
     readonly total?: number,
   ) {
     // Whole copies of a long answer would stay in memory until V8's next full collection.
-    const isLong = sumBy(pieces, ({ length }) => length) > CHUNK_CHARACTERS;
+    const isLong = sumBy(pieces, ({ length }) => length) > LONG_CHARACTERS;
     this.body = isLong ? Readable.from(inChunks(pieces), { objectMode: false }) : pieces.join('');
   }
 }
