@@ -8,7 +8,7 @@ import {
   type DogSummary,
 } from '@dogear/domain';
 import { prepared } from './prepared.ts';
-import { ownRowsById, saveOwnRow, type Scope } from './scope.ts';
+import { ownRowsById, saveOwnDog, saveOwnRow, type Scope } from './scope.ts';
 import { orderKey } from './stored-text.ts';
 import type { Database, Listing, Tables } from './tables.ts';
 
@@ -28,7 +28,7 @@ function listingOf(summary: DogSummary): Listing {
 export async function saveDogFile(scope: Scope, file: DogFile, summary: DogSummary) {
   const { id, name, keys, heartwormDues } = summary;
   const json = JSON.stringify(file);
-  await saveOwnRow(scope, 'dogs', id, {
+  await saveOwnDog(scope, id, {
     listing: listingOf(summary),
     nameOrder: orderKey(keys.name),
     nameKey: keys.name,

@@ -2,7 +2,7 @@ import { Refusal } from '@dogear/domain';
 import { mapValues } from 'es-toolkit/object';
 import type { SelectQueryBuilder } from 'kysely';
 import { prepared } from './prepared.ts';
-import type { Database, Tables } from './tables.ts';
+import { isPostgres, type Database, type Tables } from './tables.ts';
 
 /** The database as one rescue may see it. Its rows are reached only through this file. */
 export interface Scope {
@@ -11,6 +11,7 @@ export interface Scope {
 }
 
 type Owned = 'accounts' | 'fosters' | 'dogs' | 'dogParts' | 'changes';
+type Columns<Table extends Owned> = Omit<Tables[Table], 'id' | 'rescueId'>;
 
 export const notYours = () => new Refusal('forbidden', 'This belongs to another rescue.');
 
@@ -68,9 +69,33 @@ export async function saveOwnRow<Table extends 'dogs' | 'fosters'>(
   { db, rescueId }: Scope,
   table: Table,
   id: string,
-  columns: Omit<Tables[Table], 'id' | 'rescueId'>,
+  columns: Columns<Table>,
 ): Promise<void> {
   const row = { id, rescueId, ...columns } as unknown as Tables['dogs'];
   const { numAffectedRows } = await upsertRow(db, row, table as 'dogs');
   if (!numAffectedRows) throw notYours();
+}
+
+const updateIfOnlyJsonDiffers = prepared((db, { id, dog, file, ...others }: Tables['dogs']) =>
+  db
+    .updateTable('dogs')
+    .set({ dog, file })
+    .where('id', '=', id)
+    .where(({ and, eb }) =>
+      and(
+        Object.entries(others).map(([name, value]) =>
+          eb(db.dynamic.ref(name), 'is not distinct from', value),
+        ),
+      ),
+    ),
+);
+
+/** Most edits change no indexed column, but SQLite rewrites the indexes of each one that is set. */
+export async function saveOwnDog(scope: Scope, id: string, columns: Columns<'dogs'>) {
+  const { db, rescueId } = scope;
+  if (!isPostgres(db)) {
+    const { numAffectedRows } = await updateIfOnlyJsonDiffers(db, { id, rescueId, ...columns });
+    if (numAffectedRows) return;
+  }
+  await saveOwnRow(scope, 'dogs', id, columns);
 }

@@ -53,7 +53,10 @@ export interface Tables {
     dog: string | null;
     file: string | null;
   };
-  /** The dog that each record, document and adopter belongs to. */
+  /**
+   * The dog that each record, document and adopter belongs to. Only ending a rescue looks these up
+   * by `rescueId`, which is too rare to earn an index.
+   */
   dogParts: { id: string; rescueId: string; dogId: string };
   /** `id` is a key of the media store. An object is in use while `removeAfter` is null. */
   mediaObjects: { id: string; rescueId: string; removeAfter: string | null };

@@ -7,6 +7,8 @@ export async function createFirstTables(db: Database): Promise<void> {
   const id = `id ${text} not null primary key`;
   const ofRescue = `${text} not null references rescues on delete cascade`;
   const ofAccount = `${text} not null references accounts on delete cascade`;
+  // For small rows that every write adds: SQLite then flushes one b-tree, not a table and its key.
+  const storedInKey = isPostgres(db) ? '' : 'without rowid';
 
   const statements = `
     create table installation (id integer not null primary key, epoch text not null);
@@ -44,7 +46,7 @@ export async function createFirstTables(db: Database): Promise<void> {
       id ${text} not null,
       outcome text not null,
       primary key ("accountId", id)
-    );
+    ) ${storedInKey};
 
     create table connections (
       ${id},
@@ -78,8 +80,7 @@ export async function createFirstTables(db: Database): Promise<void> {
     create index "dogsWithDues" on dogs ("rescueId") where "alertSource" is not null;
     create index "dogsShared" on dogs ("rescueId", "nameOrder", id) where "partnerView" is not null;
 
-    create table "dogParts" (${id}, "rescueId" ${ofRescue}, "dogId" ${text} not null);
-    create index "dogPartsByRescue" on "dogParts" ("rescueId");
+    create table "dogParts" (${id}, "rescueId" ${ofRescue}, "dogId" ${text} not null) ${storedInKey};
 
     create table "mediaObjects" (${id}, "rescueId" ${text} not null, "removeAfter" ${text});
     create index "mediaByRescue" on "mediaObjects" ("rescueId");
@@ -110,7 +111,7 @@ export async function createFirstTables(db: Database): Promise<void> {
       bytes integer not null,
       gone integer not null,
       primary key ("rescueId", kind, id)
-    );
+    ) ${storedInKey};
     create index "changesByRevision"
       on changes ("rescueId", revision, priority, kind, id, bytes, gone)`;
 
