@@ -49,7 +49,7 @@ export type Tone = Exclude<
 /** A ground faint enough that its own colour still reads on it. */
 export const tintOf = (hexColor: string) => `${hexColor}1a`;
 
-/** Behind a heartworm alert, in either theme. A tint of the deepened amber would be beige. */
+/** Behind an alert or a warning, in either theme. A tint of the deepened amber would be beige. */
 export const alertGrounds = { overdue: 'rgba(255,59,48,0.13)', dueSoon: 'rgba(255,170,0,0.17)' };
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;

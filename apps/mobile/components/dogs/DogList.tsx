@@ -55,7 +55,7 @@ export function DogList({ status, onFilter, openDogId }: DogListProps) {
       title={t('common.tabs.Dogs')}
       actions={
         <GlyphButton
-          look="filled"
+          look={hasDogs ? 'filled' : 'card'}
           icon="plus"
           label={t('dogs.newIntake')}
           onPress={go.toNewIntake}

@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     minHeight: size.target,
     marginVertical: -space.sm,
-    padding: space.xs,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm,
   },
 });

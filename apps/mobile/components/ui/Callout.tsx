@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
-import { corner, space, tintOf, type Tone } from '@/theme/tokens';
+import { alertGrounds, corner, space, tintOf, type Tone } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
 
@@ -20,7 +20,8 @@ export function Callout({
   icon = 'information-outline',
   children,
 }: CalloutProps) {
-  const backgroundColor = tintOf(usePalette()[tone]);
+  const tint = tintOf(usePalette()[tone]);
+  const backgroundColor = tone === 'warning' ? alertGrounds.dueSoon : tint;
   return (
     <View style={[styles.callout, { backgroundColor }]}>
       <View role="status" style={styles.line}>
