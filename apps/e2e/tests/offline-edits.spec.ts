@@ -82,7 +82,7 @@ test.describe('when the server lets a save down', () => {
     await expect.poll(async () => (await admin.api.call('getDog', { dogId })).weightLb).toBe(42);
   });
 
-  test('one that is refused waits with its values, and can be edited and sent again', async ({
+  test('one that the server breaks on stays in sight, and goes through by itself later', async ({
     page,
     admin,
   }) => {
@@ -90,7 +90,29 @@ test.describe('when the server lets a save down', () => {
     await signIn(page, admin);
     await openDogNamed(page, 'Biscuit');
     const error = { code: 'serverFault', message: 'Something went wrong on the server.' };
-    await page.route(isDogRoute, (route) => route.fulfill({ status: 500, json: { error } }), {
+    await page.route(isDogRoute, (route) => route.fulfill({ status: 500, json: { error } }));
+    await editProfile(page, 'Weight', '42');
+
+    await expect(button(page, '1 change needs a look')).toBeVisible();
+    await expect(text(page, '42 lb')).toBeVisible();
+    await button(page, 'Review').click();
+    await expect(page.getByRole('group', { name: 'Change to Biscuit' })).toContainText(
+      'keeps trying',
+    );
+    await page.unrouteAll();
+    await expect(heading(page, 'Everything is saved')).toBeVisible();
+    expect((await admin.api.call('getDog', { dogId })).weightLb).toBe(42);
+  });
+
+  test('one that is refused waits with its values, and can be edited and sent again', async ({
+    page,
+    admin,
+  }) => {
+    const { id: dogId } = await admin.addDog({ name: 'Biscuit', weightLb: 30 });
+    await signIn(page, admin);
+    await openDogNamed(page, 'Biscuit');
+    const error = { code: 'conflict', message: 'That clashes with another change.' };
+    await page.route(isDogRoute, (route) => route.fulfill({ status: 409, json: { error } }), {
       times: 1,
     });
     await editProfile(page, 'Weight', '42');

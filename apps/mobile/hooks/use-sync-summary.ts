@@ -1,4 +1,4 @@
-import { changesIn } from '@dogear/client';
+import { changesIn, isStuck } from '@dogear/client';
 import { useEffect, useState } from 'react';
 import { useShallow } from 'zustand/shallow';
 import { useRescue } from './use-rescue';
@@ -9,14 +9,14 @@ const QUIET_MS = 1_500;
 export function useSyncSummary() {
   const summary = useRescue(
     useShallow(({ reach, complete, queue, uploads, notices }) => {
-      const refused = queue.filter(({ refusal }) => refusal).length;
+      const stuck = queue.filter(isStuck).length;
       const failed = uploads.filter(({ failure }) => failure).length;
-      const attention = refused + failed + notices.length;
+      const attention = stuck + failed + notices.length;
       return {
         reach,
         complete,
         attention,
-        waiting: changesIn(queue).length - refused,
+        waiting: changesIn(queue).length - stuck,
         photos: uploads.length - failed,
       };
     }),

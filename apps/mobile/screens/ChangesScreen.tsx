@@ -1,8 +1,8 @@
-import { changesIn } from '@dogear/client';
+import { changesIn, isStuck } from '@dogear/client';
 import { partition } from 'es-toolkit/array';
 import { FailedUpload } from '@/components/changes/FailedUpload';
 import { LostChange } from '@/components/changes/LostChange';
-import { RefusedChange } from '@/components/changes/RefusedChange';
+import { StuckChange } from '@/components/changes/StuckChange';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 import { ListRow } from '@/components/ui/ListRow';
@@ -21,7 +21,7 @@ const WAITING_SHOWN = 50;
 export function ChangesScreen({ navigation }: ScreenProps<'Changes'>) {
   const { queue, notices, uploads, reach } = useRescue((state) => state);
   const send = useAction(useLocalRescue().sync);
-  const [refused, waiting] = partition(changesIn(queue), ({ refusal }) => Boolean(refusal));
+  const [stuck, waiting] = partition(changesIn(queue), isStuck);
   const [failed, pictures] = partition(uploads, ({ failure }) => Boolean(failure));
   const unshown = waiting.length - WAITING_SHOWN;
 
@@ -38,8 +38,8 @@ export function ChangesScreen({ navigation }: ScreenProps<'Changes'>) {
         />
       )}
       <RowGroup label={t('changes.refused')} footnote={t('changes.refusedHint')}>
-        {refused.map((entry) => (
-          <RefusedChange key={entry.id} entry={entry} />
+        {stuck.map((entry) => (
+          <StuckChange key={entry.id} entry={entry} />
         ))}
       </RowGroup>
       <RowGroup label={t('changes.notices')}>

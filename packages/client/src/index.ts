@@ -8,5 +8,5 @@ export type { Device } from './offline/phone.ts';
 export { NewerStorage, STORAGE_FORMAT, type DeviceStorage } from './offline/shelf.ts';
 export { draftStanding, listedDraftIds, shownDraft } from './offline/shown-draft.ts';
 export type * from './offline/state.ts';
-export { changesIn, unsentWork } from './offline/unsent.ts';
+export { changesIn, isStuck, unsentWork } from './offline/unsent.ts';
 export type { NewUpload } from './offline/uploads.ts';

@@ -30,6 +30,8 @@ export interface Phone extends Omit<PhoneOptions, 'member'>, OwnLists {
   shownDogs: Map<string, DogSummary>;
   /** Queue entries and uploads that the server has taken, and that no pull has brought back yet. */
   acknowledged: Set<string>;
+  /** Queue entries that the server broke on during this sync. */
+  faulted: Set<string>;
   closed: boolean;
   today: () => string;
   /** Now by the server's clock, and later than both the last stamp and `after`. */
@@ -79,6 +81,7 @@ export async function openPhone({ member, ...options }: PhoneOptions): Promise<P
     drafts: ownList('drafts', parts),
     shownDogs: new Map(),
     acknowledged: new Set(),
+    faulted: new Set(),
     closed: false,
     today: () => dayOf(device.now()),
     stamp(after) {

@@ -5,6 +5,7 @@ import type { Phone } from './phone.ts';
 import { Projection } from './projection.ts';
 import { dogIdsIn, publish } from './publish.ts';
 import type { QueueEntry } from './state.ts';
+import { isStuck } from './unsent.ts';
 
 const MAKES_DOG_OR_RECORDS: CommandType[] = [
   'createDog',
@@ -71,7 +72,10 @@ export async function retryEntry(phone: Phone, entryId: string): Promise<void> {
   publish(phone, dogIdsIn([entry]));
 }
 
-/** Only a refused entry can be discarded: any other may already have reached the server. */
+/** Only a stuck entry can be discarded: any other may already have reached the server. */
 export async function discardEntry(phone: Phone, entryId: string): Promise<void> {
-  if (phone.queue.find(entryId)?.refusal) await phone.queue.remove([entryId]);
+  const entry = phone.queue.find(entryId);
+  if (!entry || !isStuck(entry)) return;
+  await phone.queue.remove([entryId]);
+  publish(phone, dogIdsIn([entry]));
 }

@@ -14,21 +14,27 @@ export const isFinalRefusal = (error: unknown): error is Refusal =>
   error instanceof Refusal &&
   !['notSignedIn', 'noRescue', 'tooFast', 'unavailable'].includes(error.code);
 
-export function nextToSend({ queue, acknowledged }: Phone): QueueEntry | undefined {
-  const refused: QueueEntry[] = [];
+export function nextToSend({ queue, acknowledged, faulted }: Phone): QueueEntry | undefined {
+  const stuck: QueueEntry[] = [];
   return queue.all().find((entry) => {
     const { id, refusal } = entry;
+    const aside = Boolean(refusal) || faulted.has(id);
     // Nothing is gained by waiting on an edit to something that is gone.
-    if (refusal && refusal.code !== 'deleted') refused.push(entry);
-    return !refusal && !acknowledged.has(id) && !refused.some((earlier) => holdsUp(earlier, entry));
+    if (aside && refusal?.code !== 'deleted') stuck.push(entry);
+    return !aside && !acknowledged.has(id) && !stuck.some((earlier) => holdsUp(earlier, entry));
   });
 }
 
 async function setAside(phone: Phone, entry: QueueEntry, refusal: Refusal): Promise<void> {
   if (isDraftSave(entry.command)) {
     await takeBackDraftSave(phone, entry.id, entry.command);
+  } else if (refusal.code === 'serverFault') {
+    phone.faulted.add(entry.id);
+    if (entry.faulted) return;
+    await phone.queue.put([{ ...entry, faulted: true }]);
+    phone.onEvent({ type: 'notSent', entry });
   } else {
-    const refused = { ...entry, refusal: refusal.toJSON() };
+    const refused = { ...entry, faulted: undefined, refusal: refusal.toJSON() };
     await phone.queue.put([refused]);
     phone.onEvent({ type: 'refused', entry: refused });
   }
@@ -51,7 +57,8 @@ async function sendEntry(phone: Phone, entry: QueueEntry): Promise<void> {
     phone.acknowledged.add(id);
   } catch (error) {
     if (!isFinalRefusal(error)) throw error;
-    await setAside(phone, entry, error);
+    // One that faulted before may have been discarded while it was tried again.
+    if (phone.queue.find(id)) await setAside(phone, entry, error);
   }
 }
 

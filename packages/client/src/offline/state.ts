@@ -27,6 +27,8 @@ export interface QueueEntry extends OwnItem {
   /** What the dog, foster or run was called, for when it is no longer there to ask. */
   subjectName: string;
   refusal?: RefusalBody;
+  /** The server broke on it without judging it, so it is still shown, and tried again at each sync. */
+  faulted?: boolean;
 }
 
 /** Tells an author that a teammate's change prevailed over theirs. */

@@ -48,6 +48,7 @@ export function createSync(phone: Phone): () => Promise<void> {
 
   const exchangeEdits = lane(async () => {
     if (phone.closed || performance.now() < restUntil) return false;
+    phone.faulted.clear();
     if (!membershipChecked && nextToSend(phone)) {
       requireSameRescue(phone, (await phone.api.call('me', {})).rescueId);
     }

@@ -6,6 +6,9 @@ import type { LocalDraft, QueueEntry, RescueState } from './state.ts';
 const isPartOfIntake = (command: Command) =>
   command.type === 'finishIntake' || command.type === 'discardDraft' || isDraftSave(command);
 
+/** The server refused this entry or broke on it. */
+export const isStuck = ({ refusal, faulted }: QueueEntry) => Boolean(refusal ?? faulted);
+
 /** The queue as its user thinks of it: the saves of a draft are one change with whatever ends it. */
 export function changesIn(queue: QueueEntry[]): QueueEntry[] {
   const intakes = queue.filter(({ command }) => isPartOfIntake(command));

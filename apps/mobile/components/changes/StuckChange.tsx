@@ -10,17 +10,17 @@ import { formRouteOf } from '@/lib/changes/form-route';
 import { t } from '@/lib/i18n';
 import { ChangeCard } from './ChangeCard';
 
-export function RefusedChange({ entry }: { entry: QueueEntry }) {
+export function StuckChange({ entry }: { entry: QueueEntry }) {
   const rescue = useLocalRescue();
   const stack = useStack();
   const [discarding, setDiscarding] = useState(false);
-  const retry = useAction(() => rescue.retryEntry(entry.id));
+  const retry = useAction(() => (entry.faulted ? rescue.sync() : rescue.retryEntry(entry.id)));
   const form = formRouteOf(entry);
   return (
     <>
       <ChangeCard
         title={titleOf(entry)}
-        story={entry.refusal?.message ?? ''}
+        story={entry.refusal?.message ?? t('changes.faulted')}
         values={typedValuesOf(entry.command)}
       >
         <ActionButton compact label={t('common.retry')} onPress={retry.run} />
