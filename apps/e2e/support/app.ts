@@ -28,17 +28,21 @@ export async function openDogNamed(page: Page, name: string) {
 export const visit = (page: Page, path: string) =>
   page.goto(new URL(`/app/${path}`, page.url()).href);
 
-export async function signIn(
-  page: Page,
-  { serverUrl, email, password }: Pick<Person, 'serverUrl' | 'email' | 'password'>,
-) {
+type Login = Pick<Person, 'serverUrl' | 'email' | 'password'>;
+
+export async function submitSignIn(page: Page, { serverUrl, email, password }: Login) {
   await page.goto(serverUrl);
   await field(page, 'Email').fill(email);
   await field(page, 'Password').fill(password);
+  await button(page, 'Sign in').click();
+}
+
+/** Signs in as a member, and waits until the phone holds the rescue. */
+export async function signIn(page: Page, login: Login) {
   const lastPage = page.waitForResponse(
     async (response) => response.url().includes('/sync') && !(await response.json()).more,
   );
-  await button(page, 'Sign in').click();
+  await submitSignIn(page, login);
   await lastPage;
   await expect(button(page, 'Settings')).toBeVisible();
   await expect(heading(page, 'Dashboard')).toBeHidden();

@@ -25,7 +25,7 @@ export async function dogWithRecords(person: Person, profile, ...records) {
 }
 
 const group = (page: Page, name: string | RegExp) => page.getByRole('group', { name, exact: true });
-export const alertCards = (page: Page) => group(page, /^Heartworm (overdue|due soon): /);
+export const alertCards = (page: Page) => group(page, /^Heartworm care (overdue|due soon): /);
 export const timeline = (page: Page) => group(page, 'Heartworm timeline');
 export const medicalHistory = (page: Page) => group(page, 'Medical history');
 export const glanceRow = (page: Page, topic: string) =>

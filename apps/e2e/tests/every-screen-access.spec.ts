@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { button, field, heading, signIn } from '../support/app.ts';
+import { button, heading, openTab, signIn, submitSignIn } from '../support/app.ts';
 import { goOffline } from '../support/offline.ts';
 import { newAccount } from '../support/people.ts';
 import { expect } from '../support/test.ts';
@@ -19,26 +19,30 @@ import {
 const test = testOnDemo();
 test.describe.configure({ timeout: 600_000 });
 
+async function auditScreen(page, name: string) {
+  for (const shape of ['tablet', 'phone'] as const) {
+    await page.setViewportSize(viewports[shape]);
+    for (const colorScheme of ['dark', 'light']) {
+      await page.emulateMedia({ colorScheme });
+      const ground = colorScheme === 'dark' ? 'rgb(0, 0, 0)' : 'rgb(242, 242, 247)';
+      await expect(page.locator('main')).toHaveCSS('background-color', ground);
+      const view = `${shape}-${colorScheme}/${name}`;
+      await keepPicture(page, view);
+      const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .options({ resultTypes: ['violations'] })
+        .analyze();
+      expect
+        .soft(violations.map(({ id, nodes }) => `${view}: ${id}: ${nodes[0].html.slice(0, 200)}`))
+        .toEqual([]);
+    }
+  }
+}
+
 async function audit(page, stops: Record<string, Stop>, state = '') {
   for (const [name, stop] of Object.entries(stops)) {
     await goToStop(page, stop);
-    for (const shape of ['tablet', 'phone'] as const) {
-      await page.setViewportSize(viewports[shape]);
-      for (const colorScheme of ['dark', 'light']) {
-        await page.emulateMedia({ colorScheme });
-        const ground = colorScheme === 'dark' ? 'rgb(0, 0, 0)' : 'rgb(242, 242, 247)';
-        await expect(page.locator('main')).toHaveCSS('background-color', ground);
-        const view = `${shape}-${colorScheme}/${state}${name}`;
-        await keepPicture(page, view);
-        const { violations } = await new AxeBuilder({ page })
-          .setLegacyMode()
-          .options({ resultTypes: ['violations'] })
-          .analyze();
-        expect
-          .soft(violations.map(({ id, nodes }) => `${view}: ${id}: ${nodes[0].html.slice(0, 200)}`))
-          .toEqual([]);
-      }
-    }
+    await auditScreen(page, state + name);
   }
 }
 
@@ -57,15 +61,28 @@ test('axe finds nothing in an empty rescue, online or offline', async ({ page, a
   await audit(page, tabStops, 'offline-');
 });
 
+test('axe finds nothing on a new phone whose rescue is downloading, or cannot', async ({
+  page,
+  admin,
+}) => {
+  await page.context().route('**/sync*', () => {});
+  await submitSignIn(page, admin);
+  await expect(button(page, 'Downloading your rescue')).toBeVisible();
+  for (const state of ['loading', 'not-downloaded']) {
+    if (state === 'not-downloaded') await goOffline(page);
+    for (const tab of ['Dashboard', 'Dogs', 'Fosters', 'Transport']) {
+      await openTab(page, tab);
+      await auditScreen(page, `${state}-${tab.toLowerCase()}`);
+    }
+  }
+});
+
 test('axe finds nothing on the way in', async ({ page, server }) => {
   await page.goto(server.url);
   await audit(page, signedOutStops);
 
   const { email, password } = await newAccount(server.url, 'Robin');
-  await page.reload();
-  await field(page, 'Email').fill(email);
-  await field(page, 'Password').fill(password);
-  await button(page, 'Sign in').click();
+  await submitSignIn(page, { serverUrl: server.url, email, password });
   await expect(heading(page, 'Welcome, Robin')).toBeVisible();
   await audit(page, newcomerStops);
 });

@@ -1,5 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { button, field, heading, openDogNamed, signIn, text } from '../support/app.ts';
+import {
+  button,
+  field,
+  heading,
+  openDogNamed,
+  signIn,
+  submitSignIn,
+  text,
+} from '../support/app.ts';
 import { goOffline, goOnline } from '../support/offline.ts';
 import { newTeammate } from '../support/people.ts';
 import { expect, test } from '../support/test.ts';
@@ -136,13 +144,14 @@ test("a new phone shows the server's counts and dogs until its first pull ends",
 }) => {
   await admin.addDog({ name: 'Biscuit' });
   await page.context().route('**/sync*', () => {});
-  await page.goto(admin.serverUrl);
-  await field(page, 'Email').fill(admin.email);
-  await field(page, 'Password').fill(admin.password);
-  await button(page, 'Sign in').click();
+  await submitSignIn(page, admin);
 
   await expect(button(page, 'On Hold: 1')).toBeVisible();
   await expect(button(page, 'Downloading your rescue')).toBeVisible();
   await expect(heading(page, 'No dogs yet')).toBeHidden();
+  await goOffline(page);
+  await expect(button(page, 'On Hold: Unknown')).toBeVisible();
+  await goOnline(page);
+  await page.reload();
   await openDogNamed(page, 'Biscuit');
 });

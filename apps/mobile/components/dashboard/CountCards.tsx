@@ -20,16 +20,20 @@ export function CountCards() {
       {dogStatuses.map((status) => {
         const { icon, tone } = statusLooks[status];
         const label = t(`dogs.status.${status}`);
+        const count = counts?.[status];
         return (
           <Touchable
             key={status}
-            aria-label={t('dogs.dashboard.count', { status: label, count: counts[status] })}
+            aria-label={t('dogs.dashboard.count', {
+              status: label,
+              total: count ?? t('dogs.answer.unknown'),
+            })}
             style={[cardStyle, styles.card]}
             // A new visit clears the list's search, so that it shows exactly this many dogs.
             onPress={() => go.toTab({ screen: 'Dogs', params: { status, visit: newId() } })}
           >
             <View style={styles.top}>
-              <AppText kind="figure">{counts[status].toLocaleString('en-US')}</AppText>
+              <AppText kind="figure">{count?.toLocaleString('en-US') ?? '–'}</AppText>
               <Glyph name={icon} tone={tone} size={20} />
             </View>
             <AppText kind="detailStrong" tone={tone}>
