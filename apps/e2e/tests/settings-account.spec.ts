@@ -74,7 +74,7 @@ test('a member leaves, and then deletes the account that has no rescue', async (
   const sam = await newTeammate(admin);
   await signIn(page, sam);
   await openSetting(page, 'Leave the rescue');
-  await expect(text(page, 'You lose access to Second Chance Dogs')).toBeVisible();
+  await expect(text(page, 'You will lose access to Second Chance Dogs')).toBeVisible();
   await button(page, 'Leave the rescue').click();
   await expect(heading(page, 'Welcome, Sam')).toBeVisible();
   await expect.poll(() => storedOn(page)).not.toContain('Biscuit');
@@ -93,6 +93,7 @@ test('the only admin of a team is sent to make another before leaving', async ({
   await signIn(page, admin);
   await openSetting(page, 'Leave the rescue');
   await expect(text(page, 'Make another member an admin first.')).toBeVisible();
+  await expect(button(page, 'Leave the rescue')).toBeHidden();
   await button(page, 'Members and roles').click();
   await expect(button(page, 'Sam Coordinator')).toBeVisible();
 });

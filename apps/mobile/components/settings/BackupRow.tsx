@@ -13,8 +13,18 @@ export function BackupRow() {
     queryFn: () => callServer('backupStatus', {}),
   });
   const row = { icon: 'backup-restore', title: t('settings.backup.title') } as const;
-  if (error)
-    return <ListRow {...row} detail={describeFailure(error)} trailing={null} onPress={refetch} />;
+  if (error) {
+    const retry = <AppText tone="action">{t('common.retry')}</AppText>;
+    return (
+      <ListRow
+        {...row}
+        detail={describeFailure(error)}
+        badge={retry}
+        trailing={null}
+        onPress={refetch}
+      />
+    );
+  }
   if (!data) return <ListRow {...row} detail={t('common.loading')} />;
 
   const lastGood = data.lastBackupAt ? spellInstant(data.lastBackupAt) : t('settings.backup.none');

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size, space, type Tone } from '@/theme/tokens';
 import { AppText } from './AppText';
+import { BadgedLine } from './BadgedLine';
 import { Glyph, type GlyphName } from './Glyph';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -12,6 +13,8 @@ interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 's
   tone?: Tone;
   icon?: GlyphName;
   leading?: ReactNode;
+  /** A pill, beside the title while it fits. */
+  badge?: ReactNode;
   /** Takes the place of the chevron that a row with `onPress` has. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -25,18 +28,27 @@ export function ListRow({
   tone,
   icon,
   leading,
+  badge,
   trailing,
   onPress,
   children,
   style,
   ...touchable
 }: ListRowProps) {
+  const name = <AppText tone={tone}>{title}</AppText>;
   const content = (
     <>
       {icon && <Glyph name={icon} tone={tone} />}
       {leading}
       <View style={styles.text}>
-        <AppText tone={tone}>{title}</AppText>
+        {badge ? (
+          <BadgedLine>
+            {name}
+            {badge}
+          </BadgedLine>
+        ) : (
+          name
+        )}
         {detail ? (
           <AppText kind="detail" tone="muted">
             {detail}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
 import { space } from '@/theme/tokens';
 import { AppText } from './AppText';
+import { BadgedLine } from './BadgedLine';
 import { useCardStyle } from './Panel';
 import { Touchable } from './Touchable';
 
@@ -27,10 +28,10 @@ export function RowCard({ title, detail, leading, badges, selected, onPress }: R
     >
       {leading}
       <View style={styles.text}>
-        <View style={styles.top}>
+        <BadgedLine>
           <AppText kind="strong">{title}</AppText>
           <View style={styles.badges}>{badges}</View>
-        </View>
+        </BadgedLine>
         {detail ? (
           <AppText kind="detail" tone="muted">
             {detail}
@@ -52,13 +53,5 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   text: { flex: 1, gap: 2 },
-  top: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-    rowGap: 2,
-  },
   badges: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
 });

@@ -1,5 +1,6 @@
 import { accountDeletionSchema } from '@dogear/domain';
 import { DepartureTerms } from '@/components/settings/DepartureTerms';
+import { UnlessLastAdmin } from '@/components/settings/UnlessLastAdmin';
 import { AppText } from '@/components/ui/AppText';
 import { FormPassword } from '@/components/ui/FormFields';
 import { FormPage } from '@/components/ui/FormPage';
@@ -23,7 +24,7 @@ export function DeleteAccountScreen() {
     },
   });
   const title = t('settings.deleteAccount.title');
-  return (
+  const page = (
     <FormPage danger form={form} title={title} saveLabel={title}>
       <AppText>{t('settings.deleteAccount.body', { email: account?.email })}</AppText>
       {rescue && <DepartureTerms control={form.control} name="rescueName" />}
@@ -37,4 +38,5 @@ export function DeleteAccountScreen() {
       </Panel>
     </FormPage>
   );
+  return rescue ? <UnlessLastAdmin title={title}>{page}</UnlessLastAdmin> : page;
 }

@@ -1,5 +1,6 @@
 import { leaveRescueSchema } from '@dogear/domain';
 import { DepartureTerms } from '@/components/settings/DepartureTerms';
+import { UnlessLastAdmin } from '@/components/settings/UnlessLastAdmin';
 import { FormPage } from '@/components/ui/FormPage';
 import { useTypedForm } from '@/hooks/use-typed-form';
 import { t } from '@/lib/i18n';
@@ -14,8 +15,10 @@ export function LeaveRescueScreen() {
   });
   const title = t('settings.leave.title');
   return (
-    <FormPage danger form={form} title={title} saveLabel={title}>
-      <DepartureTerms control={form.control} name="rescueName" />
-    </FormPage>
+    <UnlessLastAdmin title={title}>
+      <FormPage danger form={form} title={title} saveLabel={title}>
+        <DepartureTerms control={form.control} name="rescueName" />
+      </FormPage>
+    </UnlessLastAdmin>
   );
 }
