@@ -1,7 +1,7 @@
-import { selectionAsync } from 'expo-haptics';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from 'react-native-paper';
 import { usePalette } from '@/hooks/use-palette';
+import { feelChoice } from '@/lib/feedback/haptics';
 import { corner, size, space, textStyles } from '@/theme/tokens';
 import { Touchable } from './Touchable';
 
@@ -12,22 +12,30 @@ export interface Choice<Value extends string> {
 
 interface ToggleChipProps {
   label: string;
+  /** Where several chips share a label, this one's fuller name. */
+  spokenLabel?: string;
   checked: boolean;
   role?: 'radio' | 'checkbox';
   onPress: () => void;
 }
 
 /** Paper's chip, inside a target that is large enough and that says whether it is checked. */
-export function ToggleChip({ label, checked, role = 'checkbox', onPress }: ToggleChipProps) {
+export function ToggleChip({
+  label,
+  spokenLabel = label,
+  checked,
+  role = 'checkbox',
+  onPress,
+}: ToggleChipProps) {
   const palette = usePalette();
   function press() {
-    if (Platform.OS !== 'web') void selectionAsync();
+    feelChoice();
     onPress();
   }
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={spokenLabel}
       aria-checked={checked}
       onPress={press}
       style={styles.target}

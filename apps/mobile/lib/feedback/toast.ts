@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import { showMessage } from 'react-native-flash-message';
+import { feelOutcome } from './haptics';
 
 const GLANCE_MS = 2_500;
 const READ_AND_ACT_MS = 9_000;
@@ -18,6 +19,7 @@ export interface Toast {
 function show(toast: Toast): void {
   const brief = toast.type === 'success' && toast.actions.length === 0;
   showMessage({ ...toast, duration: brief ? GLANCE_MS : READ_AND_ACT_MS });
+  feelOutcome(toast.type === 'success');
   AccessibilityInfo.announceForAccessibility(toast.message);
 }
 
