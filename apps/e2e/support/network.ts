@@ -24,7 +24,7 @@ export async function newPartner(admin: Person) {
 
 export async function searchDirectory(page: Page, name: string) {
   await openTab(page, 'Network');
-  await page.getByRole('searchbox', { name: 'Search rescues by name' }).fill(name);
+  await page.getByRole('searchbox', { name: 'Search: Name of a rescue' }).fill(name);
 }
 
 export async function openPartner(page: Page, name: string) {

@@ -44,7 +44,7 @@ export async function addAdopter(page: Page, name: string, typed = {}) {
 
 export async function markAdopted(page: Page, day?: string) {
   await pickStatus(page, 'Adopted');
-  await confirmMove(page, 'Mark adopted', undefined, day ? { 'Adoption day': day } : {});
+  await confirmMove(page, 'Mark adopted', undefined, day ? { 'Adoption date': day } : {});
   await expectStatus(page, 'Adopted');
 }
 

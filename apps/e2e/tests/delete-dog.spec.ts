@@ -58,7 +58,8 @@ test("offline on a tablet, a run's only dog is deleted, and the run with it", as
   await signIn(page, admin);
   await context.setOffline(true);
   await deleteDog(page, 'Max');
-  await expect(heading(page, 'Choose a dog')).toBeVisible();
+  await expect(heading(page, 'No dogs yet')).toBeVisible();
+  await expect(heading(page, 'Choose a dog')).toBeHidden();
   await openTab(page, 'Transport');
   await expect(heading(page, 'No runs yet')).toBeVisible();
   expect(await dogsOf(admin)()).toEqual(['Max']);
@@ -96,4 +97,23 @@ test('a phone that was offline cannot bring a deleted dog back', async ({
   await expect(text(away, 'This dog was deleted.')).toBeVisible();
   await expect(heading(away, 'This dog is no longer here')).toBeVisible();
   expect(await dogsOf(admin)()).toEqual([]);
+});
+
+test('the page of a dog that a teammate deletes leads back to the list', async ({
+  page,
+  admin,
+}) => {
+  await admin.addDog({ name: 'Biscuit' });
+  await signIn(page, admin);
+  for (const viewport of [viewports.phone, viewports.tablet]) {
+    const { id: dogId } = await admin.addDog({ name: 'Max' });
+    await page.setViewportSize(viewport);
+    await page.reload();
+    await openDogNamed(page, 'Max');
+    await admin.api.call('deleteDog', { dogId });
+    await page.reload();
+    await button(page, 'Go to Dogs').click();
+    await expect(heading(page, 'This dog is no longer here')).toBeHidden();
+    await expect(button(page, /^Biscuit/)).toBeVisible();
+  }
 });

@@ -71,7 +71,7 @@ test.describe(() => {
     await expect(text(page, 'nothing scheduled')).toBeHidden();
     await expect.poll(() => admin.api.call('alerts', { query: {} })).toEqual([]);
     await openDogNamed(page, 'Biscuit');
-    await expect(glanceRow(page, 'Heartworm')).toHaveText(/Negative.*Current/);
+    await expect(glanceRow(page, 'Heartworm')).toHaveText(/Current.*Negative/);
     await expect(timeline(page)).toBeHidden();
   });
 });

@@ -32,15 +32,15 @@ test('bad input is named under its field, and nothing typed is lost', async ({ p
 
   await markAdopted(page, '3/14/2025');
   await pickStatus(page, 'Available');
-  await fillIn(page, { 'Day returned': '3/13/2025', Reason: 'Allergies' });
+  await fillIn(page, { 'Return date': '3/13/2025', Reason: 'Allergies' });
   await button(page, 'Change status').click();
   await expect(openDialog(page).getByRole('alert')).toHaveText('Choose one of these.');
   await chip(page, 'Returned').click();
   await button(page, 'Change status').click();
-  await expect(field(page, 'Day returned')).toHaveAccessibleDescription(/before the adoption/);
+  await expect(field(page, 'Return date')).toHaveAccessibleDescription(/before the adoption/);
   await button(page, 'Cancel').click();
   await button(page, 'Keep editing').click();
-  await confirmMove(page, 'Change status', undefined, { 'Day returned': '4/2/2025' });
+  await confirmMove(page, 'Change status', undefined, { 'Return date': '4/2/2025' });
   await expect(timeline(page).first()).toContainText(/Allergies.*Apr 2, 2025/);
 });
 

@@ -121,7 +121,7 @@ test('a status with nobody behind it goes through, and offers the form', async (
   await expect(text(page, /^Adopted by Maria Lopez on/)).toBeVisible();
 
   await pickStatus(page, 'Pending');
-  await fillIn(page, { 'Day returned': 'half typed' });
+  await fillIn(page, { 'Return date': 'half typed' });
   await confirmMove(page, 'Change status', 'A mistake');
   await expect(timeline(page).first()).toContainText('Adoption undone as a mistake');
   await expect(button(page, 'End application')).toBeVisible();

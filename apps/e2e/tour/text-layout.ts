@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 /** The app's own limits on scaling, which only a phone applies. The first match counts. */
 const SCALE_LIMITS = Object.entries({
-  // Chips, and a dropdown's face.
+  // Chips, the calendar, and a dropdown's face.
+  '[data-testid^="react-native-paper-dates"] *, [role="dialog"] [aria-label*=" 20"] *': 1.5,
   '[aria-checked] [data-testid="chip"] *': 1.5,
   ':has(+ select) > :not([aria-hidden])': 2,
   // Icons, initials, the tab bar and the wizard's progress bar.

@@ -31,3 +31,5 @@ export function usePlaceDog() {
     toastDone(t('fosters.place.done', { dog, name }));
   }).run;
 }
+
+export const useHasFosters = () => useRescue(({ fosters }) => fosters.length > 0);

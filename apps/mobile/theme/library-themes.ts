@@ -1,6 +1,6 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
-import { palettes, typefaces, type Palette } from './tokens';
+import { palettes, textStyles, typefaces, type Palette } from './tokens';
 
 const paperFonts = configureFonts({
   config: { fontFamily: typefaces.regular, fontWeight: 'normal', letterSpacing: 0 },
@@ -11,7 +11,12 @@ export function paperThemeOf(palette: Palette): MD3Theme {
   const { card } = palette;
   return {
     ...base,
-    fonts: paperFonts,
+    // The calendar takes these two for its days and its month.
+    fonts: {
+      ...paperFonts,
+      bodySmall: { ...paperFonts.bodySmall, ...textStyles.detail },
+      titleSmall: { ...paperFonts.titleSmall, ...textStyles.strong },
+    },
     animation: { scale: 0.6 },
     colors: {
       ...base.colors,
@@ -27,7 +32,8 @@ export function paperThemeOf(palette: Palette): MD3Theme {
       surface: card,
       onSurface: palette.text,
       surfaceVariant: palette.fill,
-      onSurfaceVariant: palette.muted,
+      // The calendar fades this for its month, which would leave a grey too faint.
+      onSurfaceVariant: palette.text,
       outline: palette.outline,
       outlineVariant: palette.hairline,
       error: palette.danger,

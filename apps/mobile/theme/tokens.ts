@@ -7,6 +7,10 @@ const light = {
   hairline: 'rgba(60,60,67,0.2)',
   outline: '#8b8b91',
   backdrop: 'rgba(0,0,0,0.45)',
+  /** Grounds for alerts and notices. A tint of the deepened amber would be beige. */
+  overdue: 'rgba(255,59,48,0.12)',
+  dueSoon: 'rgba(255,170,0,0.17)',
+  notice: 'rgba(0,98,198,0.1)',
   text: '#000000',
   muted: '#656569',
   /** Text on a filled button. */
@@ -27,6 +31,9 @@ const dark: Palette = {
   hairline: 'rgba(120,120,128,0.4)',
   outline: '#67676c',
   backdrop: 'rgba(0,0,0,0.7)',
+  overdue: '#3d1f1e',
+  dueSoon: '#3a2e14',
+  notice: '#17293d',
   text: '#ffffff',
   muted: '#99999f',
   inverse: '#000000',
@@ -43,14 +50,11 @@ export const palettes = { light, dark };
 /** The colours that text and icons may take. `warning` and `danger` belong to alerts. */
 export type Tone = Exclude<
   keyof Palette,
-  'page' | 'card' | 'fill' | 'hairline' | 'outline' | 'backdrop'
+  'page' | 'card' | 'fill' | 'hairline' | 'outline' | 'backdrop' | 'overdue' | 'dueSoon' | 'notice'
 >;
 
 /** A ground faint enough that its own colour still reads on it. */
 export const tintOf = (hexColor: string) => `${hexColor}1a`;
-
-/** Behind an alert or a warning, in either theme. A tint of the deepened amber would be beige. */
-export const alertGrounds = { overdue: 'rgba(255,59,48,0.13)', dueSoon: 'rgba(255,170,0,0.17)' };
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const corner = { field: 12, card: 16, dialog: 20, pill: 999 } as const;

@@ -78,7 +78,7 @@ export function DogChooser({
       }
     >
       <View style={styles.search}>
-        <SearchField label={t('dogs.list.search')} value={typed} onChange={setTyped} />
+        <SearchField hint={t('dogs.list.search')} value={typed} onChange={setTyped} />
       </View>
       <Rows>
         {ordered.slice(0, SHOWN_AT_ONCE).map(rowFor)}

@@ -1,10 +1,10 @@
 import { dogFilters, type DogFilter, type DogSummary } from '@dogear/domain';
 import { useCallback, useState } from 'react';
 import { DraftList } from '@/components/intake/DraftList';
-import { AppText } from '@/components/ui/AppText';
 import { Chips } from '@/components/ui/Chips';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { ListPage } from '@/components/ui/ListPage';
+import { ListTotal } from '@/components/ui/ListTotal';
 import { SearchField } from '@/components/ui/SearchField';
 import { Signpost } from '@/components/ui/Signpost';
 import { useDogSearch } from '@/hooks/use-dog-search';
@@ -65,19 +65,19 @@ export function DogList({ status, onFilter, openDogId }: DogListProps) {
       renderItem={renderDog}
       empty={hasDogs ? noMatch : <NoDogs />}
     >
-      <SearchField label={t('dogs.list.search')} value={typed} onChange={setTyped} />
-      <Chips
-        label={t('dogs.list.filter')}
-        choices={filters}
-        value={status ?? 'all'}
-        onChange={(chosen) => onFilter(chosen === 'all' ? undefined : chosen)}
-      />
-      {!status && !typed && <DraftList />}
-      {dogs.length > 0 && (
-        <AppText kind="groupLabel" tone="muted" role="status">
-          {t('dogs.list.total', { count: dogs.length })}
-        </AppText>
+      {hasDogs && (
+        <>
+          <SearchField hint={t('dogs.list.search')} value={typed} onChange={setTyped} />
+          <Chips
+            label={t('dogs.list.filter')}
+            choices={filters}
+            value={status ?? 'all'}
+            onChange={(chosen) => onFilter(chosen === 'all' ? undefined : chosen)}
+          />
+        </>
       )}
+      {!status && !typed && <DraftList />}
+      {dogs.length > 0 && <ListTotal text={t('dogs.list.total', { count: dogs.length })} />}
     </ListPage>
   );
 }

@@ -1,5 +1,6 @@
 import type { DogFile } from '@dogear/domain';
 import type { ReactNode } from 'react';
+import { GonePage } from '@/components/ui/GonePage';
 import { Page } from '@/components/ui/Page';
 import { Signpost, Spinner } from '@/components/ui/Signpost';
 import { useDogFile } from '@/hooks/use-dog-file';
@@ -14,12 +15,19 @@ interface WithDogFileProps {
 export function WithDogFile({ dogId, children }: WithDogFileProps) {
   const { file, missing, retry } = useDogFile(dogId);
   if (file) return children(file);
+  if (missing === 'gone') {
+    return (
+      <GonePage
+        tab="Dogs"
+        icon="dog"
+        title={t('dogs.detail.gone')}
+        body={t('dogs.detail.goneBody')}
+      />
+    );
+  }
   return (
     <Page title={t('common.tabs.Dogs')}>
       {missing === 'loading' && <Spinner />}
-      {missing === 'gone' && (
-        <Signpost icon="dog" title={t('dogs.detail.gone')} body={t('dogs.detail.goneBody')} />
-      )}
       {missing === 'offline' && (
         <Signpost
           icon="cloud-off-outline"

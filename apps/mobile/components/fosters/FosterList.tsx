@@ -1,14 +1,13 @@
 import type { FosterHome } from '@dogear/domain';
 import { useCallback, useState } from 'react';
 import { Absent } from '@/components/ui/Absent';
-import { AppText } from '@/components/ui/AppText';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { ListPage } from '@/components/ui/ListPage';
+import { ListTotal } from '@/components/ui/ListTotal';
 import { SearchField } from '@/components/ui/SearchField';
 import { Signpost } from '@/components/ui/Signpost';
-import { useFosterSearch } from '@/hooks/use-fosters';
+import { useFosterSearch, useHasFosters } from '@/hooks/use-fosters';
 import { useGo, useStack } from '@/hooks/use-go';
-import { useRescue } from '@/hooks/use-rescue';
 import { t } from '@/lib/i18n';
 import { FosterCard } from './FosterCard';
 
@@ -17,7 +16,7 @@ export function FosterList({ openFosterId }: { openFosterId: string | undefined 
   const go = useGo();
   const [typed, setTyped] = useState('');
   const homes = useFosterSearch(typed);
-  const hasFosters = useRescue(({ fosters }) => fosters.length > 0);
+  const hasFosters = useHasFosters();
   const add = () => stack.navigate('FosterForm');
   const renderHome = useCallback(
     ({ item }: { item: FosterHome }) => (
@@ -51,12 +50,8 @@ export function FosterList({ openFosterId }: { openFosterId: string | undefined 
       renderItem={renderHome}
       empty={empty}
     >
-      {hasFosters && <SearchField label={t('fosters.search')} value={typed} onChange={setTyped} />}
-      {homes.length > 0 && (
-        <AppText kind="groupLabel" tone="muted" role="status">
-          {t('fosters.total', { count: homes.length })}
-        </AppText>
-      )}
+      {hasFosters && <SearchField hint={t('fosters.search')} value={typed} onChange={setTyped} />}
+      {homes.length > 0 && <ListTotal text={t('fosters.total', { count: homes.length })} />}
     </ListPage>
   );
 }

@@ -20,6 +20,7 @@ export function DiscardDraftButton({ draftId, name, onDiscard }: DiscardDraftBut
     <>
       <GlyphButton
         look={name ? 'plain' : 'card'}
+        danger
         icon="trash-can-outline"
         label={name ? t('intake.discard.named', { name }) : t('intake.discard.button')}
         onPress={() => setWarning(discardWarning(store.getState(), draftId))}

@@ -1,13 +1,12 @@
 import { offeredDate, type HistorySlot } from '@dogear/domain';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { Glyph } from '@/components/ui/Glyph';
-import { Touchable } from '@/components/ui/Touchable';
+import { ToggleChip } from '@/components/ui/Chips';
 import { useAnswer, useAnswerSheet, useSheet } from '@/hooks/use-answer';
 import { useToday } from '@/hooks/use-today';
 import { t } from '@/lib/i18n';
 import { spellDay } from '@/lib/wording/dates';
-import { size, space } from '@/theme/tokens';
+import { space } from '@/theme/tokens';
 import { AnswerText } from './AnswerFields';
 
 interface HistoryDateProps {
@@ -30,19 +29,12 @@ export function HistoryDate({ slot, what, expires }: HistoryDateProps) {
     <View style={styles.date}>
       <AnswerText dated name={name} label={t('intake.medical.date', { what })} />
       <View style={styles.beneath}>
-        <Touchable
-          role="checkbox"
-          aria-label={t('intake.medical.undated', { what })}
-          aria-checked={unknown}
+        <ToggleChip
+          label={t('medical.dateUnknown')}
+          spokenLabel={t('intake.medical.undated', { what })}
+          checked={unknown}
           onPress={toggle}
-          style={styles.toggle}
-        >
-          <Glyph
-            name={unknown ? 'checkbox-marked' : 'checkbox-blank-outline'}
-            tone={unknown ? 'action' : 'muted'}
-          />
-          <AppText kind="detail">{t('medical.dateUnknown')}</AppText>
-        </Touchable>
+        />
         <AppText kind="small" tone="muted">
           {nextDue && t('intake.medical.nextDue', { day: spellDay(nextDue) })}
           {unknown && expires && t('intake.medical.notUpToDate')}
@@ -53,7 +45,7 @@ export function HistoryDate({ slot, what, expires }: HistoryDateProps) {
 }
 
 const styles = StyleSheet.create({
-  date: { marginBottom: -space.sm },
+  date: { gap: space.xs },
   beneath: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -61,5 +53,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.md,
   },
-  toggle: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: size.target },
 });

@@ -60,7 +60,8 @@ export function AtAGlance({ file }: { file: DogFile }) {
             key={topic}
             title={t(`medical.topic.${topic}`)}
             detail={detailOf(glance, today)}
-            trailing={<Pill {...stateLooks[state]} label={t(`medical.state.${word}`)} />}
+            trailing={null}
+            badge={<Pill {...stateLooks[state]} label={t(`medical.state.${word}`)} />}
             onPress={() =>
               glance.step?.task === 'positive'
                 ? stack.navigate('StartTreatment', { dogId })
@@ -71,7 +72,8 @@ export function AtAGlance({ file }: { file: DogFile }) {
       })}
       <ListRow
         title={t('medical.topic.chip')}
-        trailing={
+        trailing={null}
+        badge={
           <Pill
             {...stateLooks[microchip ? 'current' : 'unknown']}
             label={t(microchip ? 'medical.state.onFile' : 'medical.state.unknown')}

@@ -2,11 +2,10 @@ import { blankContact, relationOf, stateNames, type Connection } from '@dogear/d
 import { useQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 import { ContactButtons } from '@/components/contact/ContactButtons';
-import { Absent } from '@/components/ui/Absent';
 import { AppText } from '@/components/ui/AppText';
 import { FactRow } from '@/components/ui/FactRow';
+import { GonePage } from '@/components/ui/GonePage';
 import { ListPage } from '@/components/ui/ListPage';
-import { Page } from '@/components/ui/Page';
 import { PageBar } from '@/components/ui/PageBar';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Signpost, Spinner } from '@/components/ui/Signpost';
@@ -44,11 +43,16 @@ function SharedDogs({ connection }: { connection: Connection }) {
   };
   return (
     <ListPage
-      bar={<PageBar actions={isAdmin && <EndConnectionButton connection={connection} />} />}
+      bar={<PageBar />}
       title={name}
       data={dogs.isSuccess ? dogs.data : []}
       renderItem={({ item }) => <PartnerDogCard dog={item} />}
       empty={whyEmpty[dogs.status]}
+      ListFooterComponent={
+        <View style={styles.foot}>
+          {isAdmin && <EndConnectionButton connection={connection} />}
+        </View>
+      }
     >
       <RowGroup>
         <FactRow label={t('account.rescue.state')} value={stateNames[state] ?? state} />
@@ -69,14 +73,16 @@ export function PartnerPage({ rescueId }: { rescueId: string }) {
   if (connection && relationOf(connection) === 'partner')
     return <SharedDogs connection={connection} />;
   return (
-    <Page title={t('common.tabs.Network')}>
-      <Absent
-        icon="link-off"
-        title={t('network.partner.gone')}
-        body={t('network.partner.goneBody')}
-      />
-    </Page>
+    <GonePage
+      tab="Network"
+      icon="link-off"
+      title={t('network.partner.gone')}
+      body={t('network.partner.goneBody')}
+    />
   );
 }
 
-const styles = StyleSheet.create({ label: { paddingTop: space.md, paddingHorizontal: space.xs } });
+const styles = StyleSheet.create({
+  label: { paddingTop: space.md, paddingHorizontal: space.xs },
+  foot: { paddingTop: space.xl },
+});

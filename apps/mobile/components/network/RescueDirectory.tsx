@@ -67,7 +67,7 @@ export function RescueDirectory({ openRescueId }: { openRescueId: string | undef
         ) : null
       }
     >
-      <SearchField label={t('network.search')} value={typed} onChange={setTyped} />
+      <SearchField hint={t('network.search')} value={typed} onChange={setTyped} />
       {!isAdmin && <Callout text={t('network.adminsOnly')} />}
       {!typed && <RescueGroup label={t('network.requests')}>{asking.map(cardFor)}</RescueGroup>}
       {!typed && <RescueGroup label={t('network.partners')}>{partners.map(cardFor)}</RescueGroup>}

@@ -23,6 +23,7 @@ export function DeletePictureButton({ picture }: { picture: DogPicture }) {
   return (
     <>
       <GlyphButton
+        danger
         icon="trash-can-outline"
         label={t('common.delete')}
         onPress={() => setAsking(true)}

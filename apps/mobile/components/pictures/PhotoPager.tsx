@@ -14,7 +14,9 @@ import { LargePicture } from './LargePicture';
 import { Stepper } from './Stepper';
 import { UploadBadge } from './UploadBadge';
 
-const HEIGHT = { least: 300, most: 400 };
+const HEIGHT = { least: 300, most: 420 };
+/** A tall photo is cropped mostly from below, since a dog's head is near its top. */
+const TOWARD_THE_HEAD = { top: '25%', left: '50%' };
 
 /** Photos side by side, fading into the page. `children` sit in the lower right corner. */
 export function PhotoPager({ photos, children }: { photos: DogPicture[]; children: ReactNode }) {
@@ -26,13 +28,13 @@ export function PhotoPager({ photos, children }: { photos: DogPicture[]; childre
   const [scrolledTo, setScrolledTo] = useState(0);
   const index = clamp(scrolledTo, 0, photos.length - 1);
   const shown = photos[index];
-  const height = clamp(width / 2, HEIGHT.least, HEIGHT.most) + top;
+  const height = clamp(width * 0.6, HEIGHT.least, HEIGHT.most) + top;
   const turnTo = (next: number, animated = true) =>
     strip.current?.scrollTo({ x: next * width, animated });
 
   return (
     <View
-      style={{ height, backgroundColor: fill }}
+      style={[styles.pager, { height, backgroundColor: fill }]}
       // A page that is hidden under another measures nothing.
       onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width || width)}
     >
@@ -56,7 +58,9 @@ export function PhotoPager({ photos, children }: { photos: DogPicture[]; childre
             style={[styles.slide, { width, height }]}
           >
             <Glyph name="dog" size={48} />
-            {Math.abs(position - index) <= 1 && <LargePicture picture={photo} />}
+            {Math.abs(position - index) <= 1 && (
+              <LargePicture picture={photo} contentPosition={TOWARD_THE_HEAD} />
+            )}
           </Touchable>
         ))}
       </ScrollView>
@@ -80,6 +84,7 @@ export function PhotoPager({ photos, children }: { photos: DogPicture[]; childre
 }
 
 const styles = StyleSheet.create({
+  pager: { alignSelf: 'center', width: '100%', maxWidth: size.tablet },
   slide: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', outlineOffset: -3 },
   veil: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   fade: { bottom: 0, height: 72 },

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { usePictureSource } from '@/hooks/use-picture-source';
 import type { PicturePlace } from '@/lib/pictures/picture-source';
 
-export type PictureLook = Pick<ImageProps, 'contentFit' | 'onLoad'>;
+export type PictureLook = Pick<ImageProps, 'contentFit' | 'contentPosition' | 'onLoad'>;
 
 /** Fills its parent once the picture has loaded. Until then, what lies beneath shows. */
 export function PictureLayer({ place, ...look }: PictureLook & { place: PicturePlace }) {

@@ -32,7 +32,7 @@ export function FosterChooser({ dog, onClose }: { dog: Dog; onClose: () => void 
     <AppDialog flush title={t('fosters.place.title', { dog: dog.name })} onClose={onClose}>
       {(found.length > 0 || typed !== '') && (
         <View style={styles.search}>
-          <SearchField label={t('fosters.search')} value={typed} onChange={setTyped} />
+          <SearchField hint={t('fosters.search')} value={typed} onChange={setTyped} />
         </View>
       )}
       <Rows>

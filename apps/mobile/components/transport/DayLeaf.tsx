@@ -32,6 +32,7 @@ export function DayLeaf({ day }: { day: Day }) {
 
 const styles = StyleSheet.create({
   leaf: {
+    alignSelf: 'flex-start',
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: size.avatar,

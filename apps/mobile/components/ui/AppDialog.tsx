@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
+import { usePalette } from '@/hooks/use-palette';
 import { t } from '@/lib/i18n';
 import { corner, space } from '@/theme/tokens';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
@@ -30,6 +31,8 @@ export function AppDialog({
   flush,
   children,
 }: AppDialogProps) {
+  // Fields and rows can be long enough to scroll, and then go under a line.
+  const edge = { borderTopWidth: StyleSheet.hairlineWidth, borderColor: usePalette().hairline };
   return (
     <DialogLayer label={title} onClose={onClose}>
       {(bounds) => (
@@ -39,6 +42,7 @@ export function AppDialog({
             keyboardShouldPersistTaps="handled"
             style={styles.scroll}
             contentContainerStyle={styles.content}
+            persistentScrollbar
           >
             {/* A browser focuses this, and not the first field, which would raise the keyboard. */}
             <View tabIndex={-1} style={styles.heading}>
@@ -53,7 +57,7 @@ export function AppDialog({
             </View>
             {children ? <View style={!flush && styles.padded}>{children}</View> : null}
           </ScrollView>
-          <View style={styles.buttons}>
+          <View style={[styles.buttons, Boolean(children) && edge]}>
             <ButtonRow>
               {cancelLabel !== null && <ActionButton label={cancelLabel} onPress={onClose} />}
               {confirm && <ActionButton look="filled" {...confirm} />}
@@ -75,6 +79,6 @@ const styles = StyleSheet.create({
   scroll: { marginTop: 0, flexGrow: 0 },
   content: { gap: space.lg, paddingTop: space.xl, paddingBottom: space.xs },
   heading: { gap: space.sm, paddingHorizontal: space.lg, outlineStyle: 'solid', outlineWidth: 0 },
-  padded: { gap: space.lg, paddingHorizontal: space.lg },
+  padded: { gap: space.lg, paddingHorizontal: space.lg, paddingBottom: space.md },
   buttons: { padding: space.lg },
 });

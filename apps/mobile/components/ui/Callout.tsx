@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
-import { alertGrounds, corner, space, tintOf, type Tone } from '@/theme/tokens';
+import { corner, space } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
 
+const grounds = { action: 'notice', muted: 'fill', warning: 'dueSoon', danger: 'overdue' } as const;
+
 interface CalloutProps {
   text: string;
-  tone?: Tone;
+  tone?: keyof typeof grounds;
   icon?: GlyphName;
   /** Buttons that act on it. */
   children?: ReactNode;
@@ -20,8 +22,7 @@ export function Callout({
   icon = 'information-outline',
   children,
 }: CalloutProps) {
-  const tint = tintOf(usePalette()[tone]);
-  const backgroundColor = tone === 'warning' ? alertGrounds.dueSoon : tint;
+  const backgroundColor = usePalette()[grounds[tone]];
   return (
     <View style={[styles.callout, { backgroundColor }]}>
       <View role="status" style={styles.line}>

@@ -10,14 +10,16 @@ interface GlyphButtonProps {
   onPress: () => void;
   /** `card` stays readable over a photo. */
   look?: 'filled' | 'card' | 'plain';
+  danger?: boolean;
 }
 
-export function GlyphButton({ icon, label, onPress, look = 'card' }: GlyphButtonProps) {
+export function GlyphButton({ icon, label, onPress, look = 'card', danger }: GlyphButtonProps) {
   const palette = usePalette();
   const backgroundColor = { filled: palette.action, card: palette.card, plain: undefined }[look];
+  const accent = danger ? 'danger' : 'action';
   return (
     <Touchable aria-label={label} onPress={onPress} style={[styles.button, { backgroundColor }]}>
-      <Glyph name={icon} tone={look === 'filled' ? 'inverse' : 'action'} size={24} />
+      <Glyph name={icon} tone={look === 'filled' ? 'inverse' : accent} size={24} />
     </Touchable>
   );
 }

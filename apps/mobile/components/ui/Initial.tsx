@@ -33,6 +33,8 @@ export function Initial({ name, diameter = size.avatar, children }: InitialProps
 
 const styles = StyleSheet.create({
   circle: {
+    // Beside text of many lines, it stays by the name.
+    alignSelf: 'flex-start',
     borderRadius: corner.pill,
     alignItems: 'center',
     justifyContent: 'center',

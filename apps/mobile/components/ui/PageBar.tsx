@@ -39,14 +39,14 @@ export function PageBar({ title, actions, closeLabel }: PageBarProps) {
   );
 }
 
-/** The top of a tab. */
+/** The top of a tab. Where its buttons would leave no room for a long word, it goes beneath them. */
 export function LargeTitle({ title, actions }: PageBarProps) {
   return (
     <View style={styles.large}>
-      <AppText kind="largeTitle" heading={1} maxFontSizeMultiplier={1.3}>
+      <AppText kind="largeTitle" heading={1} maxFontSizeMultiplier={1.3} style={styles.roomy}>
         {title}
       </AppText>
-      <View style={styles.side}>{actions}</View>
+      {actions && <View style={[styles.side, styles.atEnd]}>{actions}</View>}
     </View>
   );
 }
@@ -63,11 +63,13 @@ const styles = StyleSheet.create({
   },
   large: {
     flexDirection: 'row',
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-    gap: space.md,
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    columnGap: space.md,
     paddingTop: space.md,
     paddingLeft: space.xs,
   },
+  roomy: { flexGrow: 1, flexBasis: 210 },
+  atEnd: { marginLeft: 'auto' },
   side: { flexDirection: 'row', gap: space.sm, minWidth: size.target, minHeight: size.target },
 });

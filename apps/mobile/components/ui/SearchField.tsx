@@ -8,13 +8,14 @@ import { Glyph } from './Glyph';
 import { GlyphButton } from './GlyphButton';
 
 interface SearchFieldProps {
-  label: string;
+  /** What can be searched for, such as "Name, breed or chip". */
+  hint: string;
   value: string;
   onChange: (text: string) => void;
 }
 
 /** Shows each letter at once. What `onChange` redraws follows, and gives way to the next letter. */
-export function SearchField({ label, value: searched, onChange }: SearchFieldProps) {
+export function SearchField({ hint, value: searched, onChange }: SearchFieldProps) {
   const palette = usePalette();
   const [value, showAtOnce] = useOptimistic(searched);
   const search = (text: string) =>
@@ -26,8 +27,8 @@ export function SearchField({ label, value: searched, onChange }: SearchFieldPro
     <View style={styles.frame}>
       <TextInput
         role="searchbox"
-        aria-label={label}
-        placeholder={label}
+        aria-label={t('common.search', { hint })}
+        placeholder={hint}
         placeholderTextColor={palette.muted}
         value={value}
         onChangeText={search}
@@ -38,7 +39,7 @@ export function SearchField({ label, value: searched, onChange }: SearchFieldPro
         style={[
           styles.input,
           value === '' && styles.empty,
-          { backgroundColor: palette.fill, color: palette.text },
+          { backgroundColor: palette.fill, color: palette.text, outlineColor: palette.action },
         ]}
       />
       <View style={styles.glass}>

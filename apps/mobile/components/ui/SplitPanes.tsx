@@ -14,14 +14,14 @@ export const DetailPane = createContext<{ besideList: boolean; onBack?: () => vo
 interface SplitPanesProps {
   list: ReactNode;
   detail: ReactNode;
-  /** Stands in the detail's place until something is chosen. */
+  /** Stands in the detail's place until something is chosen. False when there is nothing to choose. */
   unchosen: ReactNode;
   onCloseDetail: () => void;
 }
 
 /** A list, and on a tablet its open item beside it. Turned narrow, the item stays and covers the list. */
 export function SplitPanes({ list, detail, unchosen, onCloseDetail }: SplitPanesProps) {
-  const wide = useIsWide();
+  const wide = useIsWide() && Boolean(detail || unchosen);
   const borderColor = usePalette().hairline;
   const insets = useSafeAreaInsets();
   useAndroidBack(!wide && detail ? onCloseDetail : null);

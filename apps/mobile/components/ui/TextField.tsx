@@ -62,7 +62,7 @@ export function TextField({
   ...input
 }: TextFieldProps) {
   const noteId = useId();
-  const backgroundColor = usePalette().card;
+  const { card: backgroundColor, muted } = usePalette();
   return (
     <Field label={label} hint={hint} error={error} noteId={noteId}>
       <View style={styles.frame}>
@@ -76,6 +76,7 @@ export function TextField({
           error={Boolean(error)}
           onChangeText={onChange}
           onSubmitEditing={onSubmit && (() => onSubmit())}
+          placeholderTextColor={muted}
           outlineStyle={styles.outline}
           style={[styles.input, { backgroundColor }]}
           contentStyle={[

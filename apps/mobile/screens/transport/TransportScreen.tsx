@@ -3,6 +3,7 @@ import { RunList } from '@/components/transport/RunList';
 import { RunPage } from '@/components/transport/RunPage';
 import { Signpost } from '@/components/ui/Signpost';
 import { SplitPanes } from '@/components/ui/SplitPanes';
+import { useRescue } from '@/hooks/use-rescue';
 import { t } from '@/lib/i18n';
 import type { TabRoutes } from '@/lib/routes/routes';
 
@@ -11,17 +12,20 @@ export function TransportScreen({
   navigation,
 }: BottomTabScreenProps<TabRoutes, 'Transport'>) {
   const runId = route.params?.runId;
+  const hasRuns = useRescue(({ runs }) => runs.length > 0);
   return (
     <SplitPanes
       list={<RunList openRunId={runId} />}
       detail={runId && <RunPage key={runId} runId={runId} />}
       onCloseDetail={() => navigation.setParams({ runId: undefined })}
       unchosen={
-        <Signpost
-          icon="truck-outline"
-          title={t('transport.list.choose')}
-          body={t('transport.list.chooseBody')}
-        />
+        hasRuns && (
+          <Signpost
+            icon="truck-outline"
+            title={t('transport.list.choose')}
+            body={t('transport.list.chooseBody')}
+          />
+        )
       }
     />
   );

@@ -8,10 +8,11 @@ import { Initial } from '@/components/ui/Initial';
 import { useCardStyle } from '@/components/ui/Panel';
 import { Touchable } from '@/components/ui/Touchable';
 import { useGo, useStack } from '@/hooks/use-go';
+import { usePalette } from '@/hooks/use-palette';
 import { useRescue } from '@/hooks/use-rescue';
 import { t } from '@/lib/i18n';
 import { taskName } from '@/lib/wording/medical';
-import { alertGrounds, corner, space } from '@/theme/tokens';
+import { corner, space } from '@/theme/tokens';
 import { AlertLine } from './AlertLine';
 import { DueActions } from './DueActions';
 import { StartTreatmentButton } from './StartTreatmentButton';
@@ -22,7 +23,7 @@ export const AlertCard = memo(function AlertCard(alert: HeartwormAlert) {
   const stack = useStack();
   // A new phone shows the server's alerts before it holds their dogs.
   const dog = useRescue(({ dogsById }) => dogsById.get(dogId));
-  const backgroundColor = alertGrounds[level];
+  const backgroundColor = usePalette()[level];
   return (
     <View
       role="group"

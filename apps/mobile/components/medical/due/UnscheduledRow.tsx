@@ -11,7 +11,7 @@ export const UnscheduledRow = memo(function UnscheduledRow({ dog }: { dog: DogSu
   return (
     <ListRow
       title={dog.name}
-      detail={t('medical.list.unscheduled')}
+      detail={t('medical.list.unscheduledDog')}
       leading={<DogAvatar dog={dog} diameter={size.target} />}
       onPress={() => go.toDog(dog.id)}
     />
