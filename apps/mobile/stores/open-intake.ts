@@ -50,6 +50,7 @@ export function openIntake(
   }
 
   function share(): void {
+    if (ending) return;
     const { profile } = readProfile(sheet.answers(), todayStore.getState());
     rescue.shareDraft(dogId, fieldsFrom(profile, ownDraft()?.unshared ?? [])).catch(reportFailure);
   }

@@ -1,4 +1,4 @@
-import { confirmsName, type DogFile } from '@dogear/domain';
+import { confirmsName, type Dog } from '@dogear/domain';
 import { useState } from 'react';
 import { z } from 'zod';
 import { AppDialog } from '@/components/ui/AppDialog';
@@ -9,8 +9,8 @@ import { useTypedForm } from '@/hooks/use-typed-form';
 import { toastDone } from '@/lib/feedback/toast';
 import { t } from '@/lib/i18n';
 
-export function DeleteDogDialogs({ file, onClose }: { file: DogFile; onClose: () => void }) {
-  const { id: dogId, name } = file.dog;
+export function DeleteDogDialogs({ dog, onClose }: { dog: Dog; onClose: () => void }) {
+  const { id: dogId, name } = dog;
   const rescue = useLocalRescue();
   const go = useGo();
   const [warned, setWarned] = useState(false);

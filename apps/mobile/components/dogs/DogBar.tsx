@@ -1,4 +1,4 @@
-import type { DogFile } from '@dogear/domain';
+import type { Dog } from '@dogear/domain';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PageBar } from '@/components/ui/PageBar';
@@ -8,7 +8,7 @@ import { DogMenu } from './DogMenu';
 const SOLID_AFTER = 24;
 
 /** Floats over the photo, and takes a ground once the page has `scrolled` under it. */
-export function DogBar({ file, scrolled }: { file: DogFile; scrolled: Animated.Value }) {
+export function DogBar({ dog, scrolled }: { dog: Dog; scrolled: Animated.Value }) {
   const paddingTop = useSafeAreaInsets().top;
   const { page: backgroundColor, hairline: borderColor } = usePalette();
   const opacity = scrolled.interpolate({
@@ -21,7 +21,7 @@ export function DogBar({ file, scrolled }: { file: DogFile; scrolled: Animated.V
       <Animated.View
         style={[StyleSheet.absoluteFill, styles.ground, { backgroundColor, borderColor, opacity }]}
       />
-      <PageBar actions={<DogMenu file={file} />} />
+      <PageBar actions={<DogMenu dog={dog} />} />
     </View>
   );
 }

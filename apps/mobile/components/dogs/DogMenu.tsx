@@ -1,4 +1,4 @@
-import type { DogFile } from '@dogear/domain';
+import type { Dog } from '@dogear/domain';
 import { useState } from 'react';
 import { ClosureDialog } from '@/components/placement/ClosureDialog';
 import { GlyphButton } from '@/components/ui/GlyphButton';
@@ -8,12 +8,12 @@ import { useIsAdmin } from '@/hooks/use-rescue';
 import { t } from '@/lib/i18n';
 import { DeleteDogDialogs } from './DeleteDogDialogs';
 
-export function DogMenu({ file }: { file: DogFile }) {
+export function DogMenu({ dog }: { dog: Dog }) {
   const [open, setOpen] = useState<'menu' | 'closure' | 'delete' | null>(null);
   const stack = useStack();
   const go = useGo();
   const isAdmin = useIsAdmin();
-  const { id: dogId, name, closed } = file.dog;
+  const { id: dogId, name, closed } = dog;
   const close = () => setOpen(null);
 
   return (
@@ -57,8 +57,8 @@ export function DogMenu({ file }: { file: DogFile }) {
           ]}
         />
       )}
-      {open === 'closure' && <ClosureDialog file={file} onClose={close} />}
-      {open === 'delete' && <DeleteDogDialogs file={file} onClose={close} />}
+      {open === 'closure' && <ClosureDialog dog={dog} onClose={close} />}
+      {open === 'delete' && <DeleteDogDialogs dog={dog} onClose={close} />}
     </>
   );
 }

@@ -31,8 +31,9 @@ const hasShortProfile = ({ breed, birthDate, color, microchip, sourceType }: Dog
   [breed, birthDate, color, microchip, sourceType].filter(Boolean).length < 3;
 
 function FilePage({ file }: { file: DogFile }) {
+  const { dog } = file;
   const { top } = useSafeAreaInsets();
-  const facts = dogFacts(file.dog, useToday());
+  const facts = dogFacts(dog, useToday());
   const { scrollRef, contentRef, scrollToTarget } = useScrollTarget(top + BAR_HEIGHT);
   const medical = useRef<View>(null);
   const placement = useRef<View>(null);
@@ -40,7 +41,7 @@ function FilePage({ file }: { file: DogFile }) {
   const [pastTop, setPastTop] = useState(false);
   return (
     <PageFrame underStatusBar>
-      <DogBar file={file} scrolled={scrolled} />
+      <DogBar dog={dog} scrolled={scrolled} />
       <ScrollView
         ref={scrollRef}
         innerViewRef={contentRef}
@@ -51,33 +52,33 @@ function FilePage({ file }: { file: DogFile }) {
           setPastTop(contentOffset.y > BAR_HEIGHT);
         }}
       >
-        <PhotoCarousel file={file} />
+        <PhotoCarousel id={dog.id} firstPhotoId={dog.firstPhotoId} />
         <Column style={styles.sections}>
           <View style={styles.head}>
             <View style={styles.naming}>
               <AppText kind="dogName" heading={1}>
-                {file.dog.name}
+                {dog.name}
               </AppText>
               {facts ? <AppText tone="muted">{facts}</AppText> : null}
             </View>
-            <AlertBanner dogId={file.dog.id} onPress={() => scrollToTarget(medical.current)} />
-            <NextDogOffer dog={file.dog} />
+            <AlertBanner dogId={dog.id} onPress={() => scrollToTarget(medical.current)} />
+            <NextDogOffer dog={dog} />
             <StatusPicker file={file} onShowPlacement={() => scrollToTarget(placement.current)} />
             <DogFigures file={file} />
           </View>
-          <ProfileSection dog={file.dog} />
-          <BelowTheFold inSight={pastTop || hasShortProfile(file.dog)}>
+          <ProfileSection dog={dog} />
+          <BelowTheFold inSight={pastTop || hasShortProfile(dog)}>
             <View ref={medical}>
               <MedicalSection file={file} />
             </View>
           </BelowTheFold>
           <BelowTheFold inSight={pastTop}>
-            <DocumentsSection file={file} />
+            <DocumentsSection dogId={dog.id} />
             <View ref={placement}>
               <PlacementSection file={file} />
             </View>
-            <TransportSection file={file} />
-            <SharingSwitch file={file} />
+            <TransportSection dog={dog} />
+            <SharingSwitch dog={dog} />
           </BelowTheFold>
         </Column>
       </ScrollView>

@@ -1,4 +1,4 @@
-import { isShownToPartners, type Dog, type DogFile } from '@dogear/domain';
+import { isShownToPartners, type Dog } from '@dogear/domain';
 import { Platform, StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { ListRow } from '@/components/ui/ListRow';
@@ -14,7 +14,7 @@ function sharingOf(dog: Dog) {
   return dog.closed ? 'closed' : 'waiting';
 }
 
-export function SharingSwitch({ file: { dog } }: { file: DogFile }) {
+export function SharingSwitch({ dog }: { dog: Dog }) {
   const rescue = useLocalRescue();
   const share = useAction((sharedToNetwork: boolean) =>
     rescue.submit({ type: 'updateDog', dogId: dog.id, body: { sharedToNetwork } }),

@@ -1,4 +1,4 @@
-import { paperworkLabels, type DocumentLabel, type DogFile } from '@dogear/domain';
+import { paperworkLabels, type DocumentLabel } from '@dogear/domain';
 import { useState } from 'react';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
@@ -14,8 +14,7 @@ import { PictureTile, TileGrid } from './Tiles';
 
 const SHOWN_AT_FIRST = 6;
 
-export function DocumentsSection({ file }: { file: DogFile }) {
-  const dogId = file.dog.id;
+export function DocumentsSection({ dogId }: { dogId: string }) {
   const stack = useStack();
   const [adding, setAdding] = useState<DocumentLabel | null>(null);
   const [showsAll, setShowsAll] = useState(false);

@@ -1,4 +1,4 @@
-import { photosOf, type DogFile } from '@dogear/domain';
+import { photosOf, type Dog } from '@dogear/domain';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -9,11 +9,11 @@ import { AddPhoto } from './AddPhoto';
 import { PhotoPager } from './PhotoPager';
 
 /** The top of a dog's page. Without a photo it is as high as the bar that floats over it. */
-export function PhotoCarousel({ file: { dog } }: { file: DogFile }) {
+export function PhotoCarousel({ id, firstPhotoId }: Pick<Dog, 'id' | 'firstPhotoId'>) {
   const { top } = useSafeAreaInsets();
-  const photos = photosOf(usePictures(dog.id), dog.firstPhotoId);
+  const photos = photosOf(usePictures(id), firstPhotoId);
   return (
-    <AddPhoto dogId={dog.id}>
+    <AddPhoto dogId={id}>
       {(add) =>
         photos[0] ? (
           <PhotoPager key={photos[0].id} photos={photos}>

@@ -1,12 +1,17 @@
-import { closureKinds, type DogFile } from '@dogear/domain';
+import { closureKinds, type Dog } from '@dogear/domain';
 import { useState } from 'react';
 import { t } from '@/lib/i18n';
 import { spellNewStatus } from '@/lib/wording/placement';
 import { MoveDialog } from './MoveDialog';
 
 /** Closes an open file, or reopens a closed one. */
-export function ClosureDialog({ file, onClose }: { file: DogFile; onClose: () => void }) {
-  const { id: dogId, name: dog, status, closed } = file.dog;
+export function ClosureDialog({
+  dog: { id: dogId, name: dog, status, closed },
+  onClose,
+}: {
+  dog: Dog;
+  onClose: () => void;
+}) {
   // The question must not turn into its opposite when a teammate gets there first.
   const [reopens] = useState(closed !== null);
   return reopens ? (

@@ -39,6 +39,6 @@ export function PlacementDialog({ file, intent, onClose }: PlacementDialogProps)
     case 'chooseFoster':
       return <FosterChooser dog={file.dog} onClose={onClose} />;
     case 'reopen':
-      return <ClosureDialog file={file} onClose={onClose} />;
+      return <ClosureDialog dog={file.dog} onClose={onClose} />;
   }
 }

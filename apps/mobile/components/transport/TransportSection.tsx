@@ -1,4 +1,4 @@
-import { isCounted, type DogFile } from '@dogear/domain';
+import { isCounted, type Dog } from '@dogear/domain';
 import { useShallow } from 'zustand/react/shallow';
 import { FewRows } from '@/components/ui/FewRows';
 import { ListRow } from '@/components/ui/ListRow';
@@ -12,7 +12,7 @@ import { spellDay } from '@/lib/wording/dates';
 import { dotted } from '@/lib/wording/dogs';
 import { spellRoute } from '@/lib/wording/runs';
 
-export function TransportSection({ file: { dog } }: { file: DogFile }) {
+export function TransportSection({ dog }: { dog: Dog }) {
   const stack = useStack();
   const go = useGo();
   const runs = useRescue(

@@ -16,14 +16,15 @@ interface RowCardProps {
   /** It is the one open beside the list. */
   selected?: boolean;
   onPress: () => void;
+  onPressIn?: () => void;
 }
 
 /** One item of a tab's list. */
-export function RowCard({ title, detail, leading, badges, selected, onPress }: RowCardProps) {
+export function RowCard({ title, detail, leading, badges, selected, ...press }: RowCardProps) {
   const { action } = usePalette();
   return (
     <Touchable
-      onPress={onPress}
+      {...press}
       style={[useCardStyle(), styles.card, selected && { borderColor: action }]}
     >
       {leading}

@@ -8,7 +8,7 @@ import {
   type DogSummary,
   type Foster,
 } from '@dogear/domain';
-import { compact, isSubset } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import { mapValues } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
@@ -76,12 +76,13 @@ function projectDogs({ store, copy, shownDogs }: Phone, projection: Projection, 
 }
 
 function inNameOrder(fosters: Foster[], shown: Foster[]): Foster[] {
-  if (fosters.length === shown.length && isSubset(shown, fosters)) return shown;
-  const ordered = fosters
+  const shownById = new Map(shown.map((foster) => [foster.id, foster]));
+  const isShown = (foster: Foster) => isEqual(foster, shownById.get(foster.id));
+  if (fosters.length === shown.length && fosters.every(isShown)) return shown;
+  return fosters
     .map((foster) => ({ foster, key: `${foldName(foster.name)} ${foster.id}` }))
     .sort((a, b) => compareText(a.key, b.key))
     .map(({ foster }) => foster);
-  return unlessEqual(shown, ordered);
 }
 
 /** Shows the server's copy with the queue over it. Of the dogs, only those named are looked at again. */

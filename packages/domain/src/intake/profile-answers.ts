@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { pick } from 'es-toolkit/object';
 import { z } from 'zod';
 import { dayOf, daysBetween, daySchema, type Day } from '../common/day.ts';
@@ -40,10 +41,13 @@ const plainFields = {
 
 const MEANT_AS_DATE = /\b(19|20)\d\d\b|^\s*\d+(\/\d+|([./-]\d+){2})\s*$/;
 
+// Every keystroke reads the answers, and making a schema costs more than using it.
+const pastDay = memoize((today: Day) => typedDay(today));
+
 /** One answer takes an age or a birth date, whichever the user has. */
 function ageSchema({ ageText = '', bornAbout }: RawAnswers, today: Day): z.ZodType<Aged> {
   if ('day' in readTypedDay(ageText, today) || MEANT_AS_DATE.test(ageText)) {
-    return typedDay(today).transform((birthDate) => ({ birthDate, ageText: null }));
+    return pastDay(today).transform((birthDate) => ({ birthDate, ageText: null }));
   }
   return ageTextSchema.transform((age) => {
     const estimate = estimateBirthDate(age ?? '', today);
@@ -62,7 +66,7 @@ export function readProfile(answers: RawAnswers, today: Day) {
   const schemas = {
     ...plainFields,
     ageText: ageSchema(answers, today),
-    intakeDate: typedDay(today),
+    intakeDate: pastDay(today),
   };
   for (const key of Object.values(profileQuestions).flat()) {
     const value = key in answers ? read<unknown>(key, schemas[key]) : undefined;
