@@ -37,6 +37,7 @@ test('a run with a partner goes from invitation to completion', async ({
   await expect.poll(runsOf(admin)).toMatchObject([{ dogs: ['Biscuit', 'Juniper'] }]);
 
   await button(page, 'Mark in transit').click();
+  await answer(page, 'Mark in transit');
   await expect(text(page, 'Juniper')).toBeVisible();
   await expect(button(page, /Juniper/)).toHaveCount(0);
   await button(page, 'Mark completed').click();
@@ -71,6 +72,7 @@ test("offline edits to a run are sent on reconnecting, and keep a teammate's", a
   await field(page, 'Destination').fill('Fargo');
   await button(page, 'Save').click();
   await button(page, 'Mark in transit').click();
+  await answer(page, 'Mark in transit');
   await expect(heading(page, 'To Fargo')).toBeVisible();
   await expect(button(page, 'Mark completed')).toBeVisible();
 
@@ -162,6 +164,7 @@ test('a run is planned with a partner and set off by keyboard alone', async ({ p
     page.getByRole('checkbox', { name: partner.name }),
     button(page, 'Save'),
     button(page, 'Mark in transit'),
+    button(page.getByRole('dialog'), 'Mark in transit'),
   ]) {
     await tabTo(page, control);
     await page.keyboard.press('Enter');

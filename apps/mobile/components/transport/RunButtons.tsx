@@ -8,19 +8,18 @@ import { useLocalRescue } from '@/hooks/use-rescue';
 import { toastDone } from '@/lib/feedback/toast';
 import { t } from '@/lib/i18n';
 
-/** The owner's buttons, on a run that is not over: one step forward, or cancel. */
+type Move = Exclude<RunStatus, 'planned'>;
+
+/** The owner's buttons: one step forward, or cancel. Each asks, since a run never moves back. */
 export function RunStatusButtons({ run }: { run: Run }) {
   const rescue = useLocalRescue();
-  const [ending, setEnding] = useState<'completed' | 'cancelled' | null>(null);
+  const [asked, setAsked] = useState<Move | null>(null);
 
-  async function move(status: Exclude<RunStatus, 'planned'>) {
+  async function move(status: Move) {
     await rescue.submit({ type: 'updateRun', runId: run.id, body: { status } });
     toastDone(t(`transport.moved.${status}`));
   }
-  const setOff = useAction(() => move('inTransit'));
-  const forward = nextRunStatuses(run).includes('inTransit')
-    ? { label: t('transport.move.inTransit'), onPress: setOff.run }
-    : { label: t('transport.move.completed'), onPress: () => setEnding('completed') };
+  const forward = nextRunStatuses(run).includes('inTransit') ? 'inTransit' : 'completed';
 
   return (
     <>
@@ -28,19 +27,23 @@ export function RunStatusButtons({ run }: { run: Run }) {
         <ActionButton
           danger
           label={t('transport.move.cancelled')}
-          onPress={() => setEnding('cancelled')}
+          onPress={() => setAsked('cancelled')}
         />
-        <ActionButton look="filled" {...forward} />
+        <ActionButton
+          look="filled"
+          label={t(`transport.move.${forward}`)}
+          onPress={() => setAsked(forward)}
+        />
       </ButtonRow>
-      {ending && (
+      {asked && (
         <AskDialog
-          danger={ending === 'cancelled'}
-          title={t(`transport.ask.${ending}`)}
-          body={t('transport.ask.body')}
+          danger={asked === 'cancelled'}
+          title={t(`transport.ask.${asked}`)}
+          body={t(asked === 'inTransit' ? 'transport.ask.setOffBody' : 'transport.ask.body')}
           cancelLabel={t('transport.ask.keep')}
-          confirmLabel={t(`transport.move.${ending}`)}
-          onConfirm={() => move(ending)}
-          onClose={() => setEnding(null)}
+          confirmLabel={t(`transport.move.${asked}`)}
+          onConfirm={() => move(asked)}
+          onClose={() => setAsked(null)}
         />
       )}
     </>

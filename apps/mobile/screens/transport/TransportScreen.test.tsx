@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fakeRescue, tap, type } from '@/test/launch';
 
 test('offline, a run is planned and set off while the directory waits for a signal', async () => {
@@ -22,6 +22,8 @@ test('offline, a run is planned and set off while the directory waits for a sign
 
   rescue.conditions.offline = false;
   await tap('Mark in transit');
+  await screen.findByRole('heading', { name: 'Mark this run in transit?' });
+  fireEvent.press(screen.getAllByRole('button', { name: 'Mark in transit' }).at(-1));
   await screen.findByText('The run is in transit');
   await waitFor(async () =>
     expect(await rescue.api.call('listRuns', {})).toMatchObject([
