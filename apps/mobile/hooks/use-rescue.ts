@@ -34,6 +34,9 @@ export function useRescue<Selected>(select: (state: RescueState) => Selected): S
 
 export const useAllDogs = () => useRescue((state) => state.dogs);
 
+/** Whether this phone's first pull has ended. */
+export const useIsComplete = () => useRescue((state) => state.complete);
+
 export const useIsAdmin = () => useRescue(({ member }) => member.role === 'admin');
 
 /** The command of the refused change that a form was opened to mend. */

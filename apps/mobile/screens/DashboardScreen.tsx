@@ -7,7 +7,7 @@ import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Page } from '@/components/ui/Page';
 import { useGo, useStack } from '@/hooks/use-go';
-import { useHasDogs, useRescue } from '@/hooks/use-rescue';
+import { useHasDogs, useIsComplete, useRescue } from '@/hooks/use-rescue';
 import { t } from '@/lib/i18n';
 
 export function DashboardScreen() {
@@ -15,6 +15,7 @@ export function DashboardScreen() {
   const go = useGo();
   const rescueName = useRescue(({ team }) => team?.rescue.name);
   const hasDogs = useHasDogs();
+  const complete = useIsComplete();
   return (
     <Page
       wide
@@ -37,15 +38,11 @@ export function DashboardScreen() {
       }
     >
       <CountCards />
-      {hasDogs && <HeartwormAlerts />}
+      <HeartwormAlerts />
       <DraftList />
-      {hasDogs ? (
-        <BelowTheFold>
-          <OtherCareList />
-        </BelowTheFold>
-      ) : (
-        <NoDogs />
-      )}
+      {!hasDogs && <NoDogs />}
+      {/* A list made from some of the dogs would leave out the most overdue, and keep reordering. */}
+      <BelowTheFold>{complete && <OtherCareList />}</BelowTheFold>
     </Page>
   );
 }

@@ -1,12 +1,12 @@
 import { Signpost, Spinner } from '@/components/ui/Signpost';
 import { useGo } from '@/hooks/use-go';
-import { useRescue } from '@/hooks/use-rescue';
+import { useIsComplete, useRescue } from '@/hooks/use-rescue';
 import { t } from '@/lib/i18n';
 
 /** A rescue with no dogs, which must not be confused with one that has not downloaded yet. */
 export function NoDogs() {
   const go = useGo();
-  const complete = useRescue((state) => state.complete);
+  const complete = useIsComplete();
   const online = useRescue(({ reach }) => reach === 'online');
   if (!complete && online) return <Spinner />;
 

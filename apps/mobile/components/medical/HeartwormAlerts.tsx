@@ -5,7 +5,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { useHeartwormAlerts, useUnscheduledDogs } from '@/hooks/use-due-lists';
 import { useIsWide } from '@/hooks/use-is-wide';
-import { useRescue } from '@/hooks/use-rescue';
+import { useHasDogs, useIsComplete } from '@/hooks/use-rescue';
 import { t } from '@/lib/i18n';
 import { space } from '@/theme/tokens';
 import { AlertCard } from './due/AlertCard';
@@ -17,7 +17,7 @@ const UNSCHEDULED_SHOWN = 4;
 
 function NoAlerts() {
   // A phone that does not hold every dog yet cannot promise that all is well.
-  const complete = useRescue((state) => state.complete);
+  const complete = useIsComplete();
   return (
     <RowGroup>
       <ListRow
@@ -33,6 +33,8 @@ export function HeartwormAlerts() {
   const alerts = useHeartwormAlerts();
   const unscheduled = useUnscheduledDogs();
   const width = useIsWide() && alerts.length > 1 ? '50%' : '100%';
+  const hasDogs = useHasDogs();
+  if (!hasDogs && alerts.length === 0) return null;
   return (
     <Section title={t('medical.list.alerts')}>
       {alerts.length === 0 ? (

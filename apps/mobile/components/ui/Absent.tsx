@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { useRescue } from '@/hooks/use-rescue';
+import { useIsComplete, useRescue } from '@/hooks/use-rescue';
 import { t } from '@/lib/i18n';
 import { Signpost, Spinner } from './Signpost';
 
@@ -18,5 +18,5 @@ export function Downloading() {
 
 /** Says that something is not in the phone's copy, once that copy is whole enough to tell. */
 export function Absent(signpost: ComponentProps<typeof Signpost>) {
-  return useRescue(({ complete }) => complete) ? <Signpost {...signpost} /> : <Downloading />;
+  return useIsComplete() ? <Signpost {...signpost} /> : <Downloading />;
 }
