@@ -107,6 +107,7 @@ test.describe('when the server lets a save down', () => {
     await expect(page.getByRole('group', { name: 'Change to Biscuit' })).toContainText(
       'keeps trying',
     );
+    await expect(button(page, 'Edit')).toBeHidden();
     await page.unrouteAll();
     await expect(heading(page, 'Everything is saved')).toBeVisible();
     expect((await admin.api.call('getDog', { dogId })).weightLb).toBe(42);

@@ -5,10 +5,11 @@ type FormRoute = { [Name in keyof Routes]: [Name, Routes[Name]] }[keyof Routes];
 
 /**
  * The form that a queued change came from. A refused change opens with its values, to be replaced.
- * A waiting one is already on screen, so it opens as an ordinary edit.
+ * A waiting one is already on screen, so it opens as an ordinary edit. That would only queue
+ * behind one that the server breaks on, which therefore has no form.
  */
-export function formRouteOf({ id, command, refusal }: QueueEntry): FormRoute | null {
-  if (refusal?.code === 'deleted') return null;
+export function formRouteOf({ id, command, refusal, faulted }: QueueEntry): FormRoute | null {
+  if (faulted || refusal?.code === 'deleted') return null;
   const entryId = refusal && id;
   switch (command.type) {
     case 'finishIntake':

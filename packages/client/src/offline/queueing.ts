@@ -18,9 +18,9 @@ const MAKES_DOG_OR_RECORDS: CommandType[] = [
 const bearsOnRecords = ({ command }: QueueEntry) => MAKES_DOG_OR_RECORDS.includes(command.type);
 
 /** Edits to one thing keep their order, but a medical record waits only for what it may build on. */
-export const holdsUp = (refused: QueueEntry, later: QueueEntry) =>
-  subjectOf(refused.command).id === subjectOf(later.command).id &&
-  (bearsOnRecords(refused) || !bearsOnRecords(later));
+export const holdsUp = (stuck: QueueEntry, later: QueueEntry) =>
+  subjectOf(stuck.command).id === subjectOf(later.command).id &&
+  (bearsOnRecords(stuck) || !bearsOnRecords(later));
 
 /** The unsent entries that a refused one is holding up. */
 const heldBy = ({ queue, acknowledged }: Phone, refused: QueueEntry) =>
@@ -72,7 +72,7 @@ export async function retryEntry(phone: Phone, entryId: string): Promise<void> {
   publish(phone, dogIdsIn([entry]));
 }
 
-/** Only a stuck entry can be discarded: any other may already have reached the server. */
+/** Only a stuck entry can be discarded. If a retry did get through, a pull brings its result back. */
 export async function discardEntry(phone: Phone, entryId: string): Promise<void> {
   const entry = phone.queue.find(entryId);
   if (!entry || !isStuck(entry)) return;
