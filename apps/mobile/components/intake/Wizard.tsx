@@ -8,6 +8,7 @@ import { Signpost } from '@/components/ui/Signpost';
 import { useAction } from '@/hooks/use-action';
 import { useGo, useStack } from '@/hooks/use-go';
 import { useIntake } from '@/hooks/use-intake';
+import { feelOutcome } from '@/lib/feedback/haptics';
 import { t } from '@/lib/i18n';
 import { BehaviorFields } from './BehaviorFields';
 import { DiscardDraftButton } from './DiscardDraftButton';
@@ -33,7 +34,11 @@ export function Wizard({ draftId, sameSourceAs }: { draftId: string; sameSourceA
     stack.popToTop();
     go.toDog(draftId);
   }
-  const finish = useAction(async () => (await intake.finish()) && openDog());
+  const finish = useAction(async () => {
+    const finished = await intake.finish();
+    feelOutcome(finished);
+    if (finished) openDog();
+  });
 
   if (standing === 'finished') {
     const { name } = intake.sheet.answers();

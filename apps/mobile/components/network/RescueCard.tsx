@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     paddingHorizontal: space.lg,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: 2 },
+  text: { flexGrow: 1, flexBasis: 130, gap: 2 },
 });

@@ -40,7 +40,7 @@ export function PageBar({ title, actions, closeLabel }: PageBarProps) {
 }
 
 /** The top of a tab. Where its buttons would leave no room for a long word, it goes beneath them. */
-export function LargeTitle({ title, actions }: PageBarProps) {
+export function LargeTitle({ title, actions }: Omit<PageBarProps, 'closeLabel'>) {
   return (
     <View style={styles.large}>
       <AppText kind="largeTitle" heading={1} maxFontSizeMultiplier={1.3} style={styles.roomy}>
@@ -66,10 +66,12 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap-reverse',
     alignItems: 'center',
     columnGap: space.md,
-    paddingTop: space.md,
+    // Yoga mirrors padding along with the lines.
+    marginTop: space.md,
     paddingLeft: space.xs,
   },
-  roomy: { flexGrow: 1, flexBasis: 210 },
+  // Yoga ignores the basis of a lone child that both grows and shrinks.
+  roomy: { flexGrow: 1, flexShrink: 0, flexBasis: 210 },
   atEnd: { marginLeft: 'auto' },
   side: { flexDirection: 'row', gap: space.sm, minWidth: size.target, minHeight: size.target },
 });

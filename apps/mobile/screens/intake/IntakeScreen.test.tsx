@@ -1,4 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { notificationAsync, performAndroidHapticsAsync } from 'expo-haptics';
+import { Platform } from 'react-native';
 import { useSession } from '@/stores/session';
 import { fakeRescue, tap, type } from '@/test/launch';
 
@@ -29,6 +31,23 @@ test('an offline intake resumes where the app was killed, and its littermates fo
   rescue.conditions.offline = false;
   await tap('Add 1 littermate');
   await expectDogs(rescue, [{ name: 'Biscuit' }, { name: 'Crumb' }]);
+});
+
+test('a finish that fails and one that works feel different', async () => {
+  const [haptic, failed, worked] = Platform.select({
+    ios: [notificationAsync, 'error', 'success'],
+    android: [performAndroidHapticsAsync, 'long-press', 'context-click'],
+  });
+  await (await fakeRescue()).open();
+  await tap('New intake');
+  await tap('Step 5: Photos');
+  await tap('Finish');
+  await type('Name', 'Biscuit');
+  expect(haptic).toHaveBeenLastCalledWith(failed);
+  await tap('Step 5: Photos');
+  await tap('Finish');
+  await screen.findByRole('heading', { name: 'Biscuit' });
+  expect(haptic).toHaveBeenLastCalledWith(worked);
 });
 
 test('a vaccine that was tapped follows a corrected intake date', async () => {
