@@ -71,6 +71,7 @@ export const size = {
 } as const;
 
 export const cardShadow = '0 1px 4px rgba(0,0,0,0.05)';
+export const toastShadow = '0 8px 28px rgba(0,0,0,0.22)';
 
 export const typefaces = { regular: 'Inter', semibold: 'Inter-SemiBold', bold: 'Inter-Bold' };
 

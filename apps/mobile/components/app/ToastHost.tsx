@@ -9,7 +9,7 @@ import { GlyphButton } from '@/components/ui/GlyphButton';
 import { usePalette } from '@/hooks/use-palette';
 import type { Toast } from '@/lib/feedback/toast';
 import { t } from '@/lib/i18n';
-import { corner, size, space } from '@/theme/tokens';
+import { corner, size, space, toastShadow } from '@/theme/tokens';
 
 // Clear of a page's Back button above, and of the keyboard below.
 const BELOW_PAGE_BAR = size.target + space.xl;
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     padding: space.md,
     borderWidth: StyleSheet.hairlineWidth,
     borderRadius: corner.card,
-    boxShadow: '0 8px 28px rgba(0,0,0,0.22)',
+    boxShadow: toastShadow,
   },
   narrow: { width: '64%' },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

@@ -1,6 +1,7 @@
 import { offeredDate, type HistorySlot } from '@dogear/domain';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { BadgedLine } from '@/components/ui/BadgedLine';
 import { ToggleChip } from '@/components/ui/Chips';
 import { useAnswer, useAnswerSheet, useSheet } from '@/hooks/use-answer';
 import { useToday } from '@/hooks/use-today';
@@ -28,7 +29,7 @@ export function HistoryDate({ slot, what, expires }: HistoryDateProps) {
   return (
     <View style={styles.date}>
       <AnswerText dated name={name} label={t('intake.medical.date', { what })} />
-      <View style={styles.beneath}>
+      <BadgedLine>
         <ToggleChip
           label={t('medical.dateUnknown')}
           spokenLabel={t('intake.medical.undated', { what })}
@@ -39,18 +40,9 @@ export function HistoryDate({ slot, what, expires }: HistoryDateProps) {
           {nextDue && t('intake.medical.nextDue', { day: spellDay(nextDue) })}
           {unknown && expires && t('intake.medical.notUpToDate')}
         </AppText>
-      </View>
+      </BadgedLine>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  date: { gap: space.xs },
-  beneath: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.md,
-  },
-});
+const styles = StyleSheet.create({ date: { gap: space.xs } });

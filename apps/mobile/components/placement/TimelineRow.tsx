@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StatusPill } from '@/components/dogs/StatusPill';
 import { AppText } from '@/components/ui/AppText';
+import { BadgedLine } from '@/components/ui/BadgedLine';
 import { Glyph, type GlyphName } from '@/components/ui/Glyph';
 import { space } from '@/theme/tokens';
 
@@ -24,12 +25,12 @@ export const TimelineRow = memo(function TimelineRow(props: TimelineRowProps) {
       <View style={styles.text}>
         <AppText>{title}</AppText>
         {note ? <AppText kind="detail">{note}</AppText> : null}
-        <View style={styles.foot}>
+        <BadgedLine>
           <AppText kind="detail" tone="muted">
             {stamp}
           </AppText>
           {status && <StatusPill status={status} />}
-        </View>
+        </BadgedLine>
       </View>
     </View>
   );
@@ -43,11 +44,4 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   text: { flex: 1, gap: 2 },
-  foot: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.xs,
-  },
 });

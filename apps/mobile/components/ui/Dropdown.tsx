@@ -1,6 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { textStyles } from '@/theme/tokens';
 import { DropdownFace, type DropdownProps } from './DropdownFace';
 
 /** The platform's own picker, under a face that looks like the app's other fields. */
@@ -30,5 +31,10 @@ export function Dropdown<Value extends string>(props: DropdownProps<Value>) {
 
 const styles = StyleSheet.create({
   // TalkBack skips a transparent view. A browser would draw its own frame around the face.
-  unseen: { opacity: Platform.OS === 'web' ? 0 : 1, width: '100%', height: '100%', fontSize: 17 },
+  unseen: {
+    opacity: Platform.OS === 'web' ? 0 : 1,
+    width: '100%',
+    height: '100%',
+    fontSize: textStyles.body.fontSize,
+  },
 });

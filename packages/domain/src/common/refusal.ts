@@ -2,7 +2,7 @@ import { mapKeys } from 'es-toolkit/object';
 import { z } from 'zod';
 
 /** Every reason for which Dogear turns a request down, with its HTTP status. */
-export const refusalStatuses = {
+const refusalStatuses = {
   invalid: 400,
   notAnImage: 400,
   wrongResetCode: 400,

@@ -3,7 +3,7 @@ import { authorSchema } from '../common/write.ts';
 import { closureKinds, dogStatuses } from '../dogs/dog.ts';
 import { endReasons } from './adopter.ts';
 
-export const historyReasons = [
+const historyReasons = [
   'picked',
   'placedWithFoster',
   'leftFoster',

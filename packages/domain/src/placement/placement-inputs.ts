@@ -20,7 +20,7 @@ const placementStampSchema = z.object({
 });
 export type PlacementStamp = z.output<typeof placementStampSchema>;
 
-export const leavingAdoptedSchema = z.object({
+const leavingAdoptedSchema = z.object({
   reason: choiceOf(['returned', 'mistake']),
   ...dayAndNote,
 });
