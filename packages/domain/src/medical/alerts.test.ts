@@ -89,6 +89,36 @@ describe('a positive test of 10 May', () => {
   });
 });
 
+describe('a positive test of unknown date, entered today', () => {
+  const undated = { ...tested('positive', TODAY), dateUnknown: true };
+  const shot = { type: 'hwTreatment', date: '2026-05-11', nextDue: '2026-06-10' };
+  const tasksWith = (other: object) =>
+    deskWithRecords({ undated, other })
+      .alerts()
+      .map(({ task }) => task);
+
+  it('is answered by an earlier treatment that was recorded for it', () =>
+    expect(tasksWith({ ...shot, followsRecordId: id('undated') })).toEqual(['hwTreatment']));
+
+  it('is not answered by any other earlier treatment', () =>
+    expect(tasksWith(shot)).toEqual(['hwTreatment', 'positive']));
+
+  it('is cleared by a negative of today, and not by an earlier one', () => {
+    expect(tasksWith(tested('negative', TODAY))).toEqual([]);
+    expect(tasksWith(tested('negative', '2026-06-14'))).toEqual(['positive']);
+  });
+});
+
+it('shows a stopped plan as "nothing scheduled" with no positive test on file, until a negative', () => {
+  const desk = deskWithRecords({
+    shot: { ...doxy(TODAY), type: 'hwTreatment', plan: 'threeInjections', step: 'injection1' },
+    stop: { type: 'note', followsRecordId: id('shot') },
+  });
+  expect(desk.summary.nothingScheduled).toBe(true);
+  desk.addRecord('clear', tested('negative', TODAY));
+  expect(desk.summary.nothingScheduled).toBe(false);
+});
+
 it('alerts for an adopted dog, and not for a closed file', () => {
   const desk = deskWithRecords({ positive });
   desk.send('markAdopted');

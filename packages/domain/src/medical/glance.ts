@@ -66,7 +66,8 @@ export function medicalGlance(file: DogFile, today: Day): Glance[] {
   }
 
   const positive = standingPositives(records).at(-1);
-  const treatment = treatmentOf(summary, today) ?? (positive && { state: 'positive' as const });
+  const treatment =
+    treatmentOf(summary, today) ?? (summary.nothingScheduled && { state: 'positive' as const });
   const altered = records.find(({ type }) => type === 'spayNeuter');
   return [
     treatment

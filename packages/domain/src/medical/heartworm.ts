@@ -29,11 +29,22 @@ export const isClearingTest = ({ type, result, name, dateUnknown }: MedicalRecor
 export const openSteps = (records: MedicalRecord[]) =>
   openRecords(records).filter(isTreatmentRecord);
 
+/** An undated test carries the day on which it was entered, and was taken before that. */
+const cameAfter = (test: MedicalRecord, { date }: MedicalRecord) =>
+  test.dateUnknown ? date >= test.date : date > test.date;
+
+/** The day from which treatment answers a test. An undated one came before what was given for it. */
+function treatableFrom(test: MedicalRecord, records: MedicalRecord[]): Day {
+  const given =
+    test.dateUnknown && records.find(({ followsRecordId }) => followsRecordId === test.id);
+  return given && given.date < test.date ? given.date : test.date;
+}
+
 /** Positive tests that no later negative has cleared, earliest first. */
 export function standingPositives(records: MedicalRecord[]): MedicalRecord[] {
   return records
     .filter(isPositiveTest)
-    .filter((test) => !records.some((other) => other.date > test.date && isClearingTest(other)))
+    .filter((test) => !records.some((other) => cameAfter(test, other) && isClearingTest(other)))
     .sort((a, b) => compareText(a.date, b.date) || compareText(a.id, b.id));
 }
 
@@ -51,24 +62,30 @@ export function heartwormDuesOf(records: MedicalRecord[]): HeartwormDue[] {
   const treatments = records.filter(
     ({ type, dateUnknown }) => type === 'hwTreatment' && !dateUnknown,
   );
-  const unanswered = standingPositives(records).find(
-    (test) =>
-      !treatments.some(({ date }) => date >= test.date) &&
-      !steps.some(({ nextDue }) => nextDue >= test.date),
-  );
+  const unanswered = standingPositives(records).find((test) => {
+    const from = treatableFrom(test, records);
+    return (
+      !treatments.some(({ date }) => date >= from) && !steps.some(({ nextDue }) => nextDue >= from)
+    );
+  });
   return unanswered
     ? [{ recordId: unanswered.id, dueDate: unanswered.date, task: 'positive' }, ...dues]
     : dues;
 }
 
 /** A dog that came mid-course may have no positive test on file, and is positive until retested. */
-const awaitsRetest = (records: MedicalRecord[]) =>
-  records.some(
-    (test) =>
-      test.step === 'retest' &&
-      awaitsResult(test) &&
-      !records.some((other) => other.date >= test.date && isClearingTest(other)),
-  );
+function awaitsRetest(records: MedicalRecord[]): boolean {
+  const untested = !records.some(isPositiveTest);
+  const isInCourse = (record: MedicalRecord) =>
+    isTreatmentRecord(record)
+      ? untested && record.plan !== null
+      : record.step === 'retest' && awaitsResult(record);
+  const isCleared = ({ id, date }: MedicalRecord) =>
+    records.some(
+      (test) => (test.date >= date || test.followsRecordId === id) && isClearingTest(test),
+    );
+  return records.some((record) => isInCourse(record) && !isCleared(record));
+}
 
 export const hasNothingScheduled = (records: MedicalRecord[]) =>
   (standingPositives(records).length > 0 || awaitsRetest(records)) &&
