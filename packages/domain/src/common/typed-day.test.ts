@@ -54,3 +54,9 @@ it('lets only an optional field be empty', () => {
   expect(optionalTypedDay(TODAY).parse('  ')).toBeNull();
   expect(complaint(typedDay(TODAY), '')).toBe('Enter a date.');
 });
+
+it('questions a day to come that is over five years away', () => {
+  const due = typedDay(TODAY, { allowFuture: true });
+  expect(due.parse('6/15/31')).toBe('2031-06-15');
+  expect(complaint(due, '6/16/62')).toMatch(/over 5 years away/);
+});

@@ -48,6 +48,9 @@ export function readTypedDay(typed: string, today: Day): DayReading {
     : { error: z.flattenError(read.error).formErrors.join(' ') };
 }
 
+/** The longest real wait is a rabies shot's three years. A mistyped year would silence an alert. */
+const YEARS_AHEAD = 5;
+
 export interface TypedDayOptions {
   allowFuture?: boolean;
 }
@@ -57,8 +60,14 @@ export const optionalTypedDay = (today: Day, { allowFuture }: TypedDayOptions = 
   z.string().transform((typed, context): Day | null => {
     if (!typed.trim()) return null;
     const read = readTypedDay(typed, today);
-    if ('day' in read && (allowFuture || read.day <= today)) return read.day;
-    context.addIssue('error' in read ? read.error : futureDayMessage);
+    const [latest, tooLate] = allowFuture
+      ? [
+          addSpan(today, { years: YEARS_AHEAD }),
+          `That is over ${YEARS_AHEAD} years away. Check the year.`,
+        ]
+      : [today, futureDayMessage];
+    if ('day' in read && read.day <= latest) return read.day;
+    context.addIssue('error' in read ? read.error : tooLate);
     return z.NEVER;
   });
 
