@@ -1,8 +1,8 @@
-import { microchipSchema } from '@dogear/domain';
+import { isChipRepeated, microchipSchema } from '@dogear/domain';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 import { useAllDogs } from '@/hooks/use-rescue';
-import { useAnswer } from '@/hooks/use-answer';
+import { useAnswer, useSheet } from '@/hooks/use-answer';
 import { useStack } from '@/hooks/use-go';
 import { t } from '@/lib/i18n';
 import { AnswerText } from './AnswerFields';
@@ -22,15 +22,17 @@ export function MicrochipAnswer({ name = 'microchip', dogId }: MicrochipAnswerPr
   const holder = value
     ? dogs.find((dog) => dog.keys.chip === value && dog.id !== dogId && !dog.draft)
     : null;
+  const repeated = useSheet(({ answers }) => (value ? isChipRepeated(answers, value) : false));
   return (
     <>
       <AnswerText
         name={name}
         label={t('dogs.field.microchip')}
         keyboard="figures"
-        moreBeneath={Boolean(holder)}
+        moreBeneath={Boolean(holder) || repeated}
         hint={cleaned ? t('intake.identity.readAs', { value }) : t('intake.identity.chipHint')}
       />
+      {repeated && <Callout text={t('intake.litter.chipRepeated')} />}
       {holder && (
         <Callout text={t('intake.identity.chipTaken', { name: holder.name })}>
           {/* On a page of its own, on a tablet too, so that Back returns to this form. */}

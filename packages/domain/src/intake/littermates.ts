@@ -4,6 +4,7 @@ import { derivedId } from '../common/ids.ts';
 import type { DogFile } from '../dogs/dog-file.ts';
 import { profileFields } from '../dogs/dog-inputs.ts';
 import { sexes } from '../dogs/dog.ts';
+import { openRecords } from '../medical/record.ts';
 import { answerReader, chosenFrom } from './answers.ts';
 import type { RawAnswers } from './progress.ts';
 
@@ -34,6 +35,10 @@ export function readLittermates(answers: RawAnswers) {
   return { rows, errors };
 }
 
+/** Whether several rows were given this microchip, as when one puppy is scanned twice. */
+export const isChipRepeated = (answers: RawAnswers, microchip: string) =>
+  readLittermates(answers).rows.filter((row) => row.microchip === microchip).length > 1;
+
 /** What a litter is given together. A test result belongs to one dog alone. */
 export const litterRecords = ({ records }: DogFile) =>
   records.filter(({ type }) => type === 'vaccine' || type === 'wormer');
@@ -48,11 +53,13 @@ export function littermateIntakes(file: DogFile, answers: RawAnswers, batchId: s
     'sourceType',
     'sourceNotes',
   ]);
+  const stillDue = new Set(openRecords(file.records).map(({ id }) => id));
   return readLittermates(answers).rows.map(({ row, ...own }) => {
     const dogId = derivedId(batchId, `littermate ${row}`);
     const records = litterRecords(file).map((record) => ({
       // A dose goes by weight and a tag by dog, so neither is copied.
-      ...pick(record, ['type', 'name', 'date', 'dateUnknown', 'nextDue', 'clinic']),
+      ...pick(record, ['type', 'name', 'date', 'dateUnknown', 'clinic']),
+      nextDue: stillDue.has(record.id) ? record.nextDue : null,
       id: derivedId(dogId, record.id),
     }));
     return { dogId, body: { ...shared, ...own, records } };

@@ -6,6 +6,7 @@ import {
   answersOfFinish,
   historyTap,
   withDatesFollowing,
+  isChipRepeated,
   littermateIntakes,
   readIntake,
   readLittermates,
@@ -176,6 +177,21 @@ describe('littermates', () => {
       { name: 'Rabies', dateUnknown: true },
       { type: 'wormer' },
     ]);
+  });
+
+  it('get no reminder that was ended for the first dog', () => {
+    const desk = finished(everything);
+    const wormer = desk.file.records.find(({ type }) => type === 'wormer');
+    desk.addRecord('stop', { type: 'note', followsRecordId: wormer.id });
+    const [{ body }] = littermateIntakes(desk.file, rows, id('batch'));
+    expect(wormer.nextDue).not.toBeNull();
+    expect(body.records.at(-1)).toMatchObject({ type: 'wormer', nextDue: null });
+  });
+
+  it('are noticed to share a microchip, however it was typed', () => {
+    const chips = { microchip_0: '985 112 008 498 826', microchip_2: '985112008498826' };
+    expect(isChipRepeated(chips, '985112008498826')).toBe(true);
+    expect(isChipRepeated({ ...chips, microchip_2: '' }, '985112008498826')).toBe(false);
   });
 
   it('skip empty rows, and have the same ids when saved again', () => {
