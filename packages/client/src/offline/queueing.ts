@@ -1,4 +1,5 @@
 import { subjectOf, type Command, type CommandType } from '@dogear/domain';
+import { isDraftSave, unshareAnswers } from './drafts.ts';
 import { subjectOfEdit, toEntry, type Edit } from './edit.ts';
 import { loadFiles } from './load-files.ts';
 import type { Phone } from './phone.ts';
@@ -17,10 +18,20 @@ const MAKES_DOG_OR_RECORDS: CommandType[] = [
 
 const bearsOnRecords = ({ command }: QueueEntry) => MAKES_DOG_OR_RECORDS.includes(command.type);
 
+/** Whether a command names the foster or dog that an earlier one makes, as a placement or a run does. */
+function needsMade(made: Command, later: Command): boolean {
+  if (made.type === 'createFoster')
+    return later.type === 'placeDog' && later.fosterId === made.fosterId;
+  if (made.type !== 'finishIntake') return false;
+  if (later.type === 'addRunDog') return later.body.dogId === made.dogId;
+  return later.type === 'createRun' && Boolean(later.body.dogIds?.includes(made.dogId));
+}
+
 /** Edits to one thing keep their order, but a medical record waits only for what it may build on. */
 export const holdsUp = (stuck: QueueEntry, later: QueueEntry) =>
-  subjectOf(stuck.command).id === subjectOf(later.command).id &&
-  (bearsOnRecords(stuck) || !bearsOnRecords(later));
+  subjectOf(stuck.command).id === subjectOf(later.command).id
+    ? bearsOnRecords(stuck) || !bearsOnRecords(later)
+    : needsMade(stuck.command, later.command);
 
 /** The unsent entries that a refused one is holding up. */
 const heldBy = ({ queue, acknowledged }: Phone, refused: QueueEntry) =>
@@ -76,6 +87,7 @@ export async function retryEntry(phone: Phone, entryId: string): Promise<void> {
 export async function discardEntry(phone: Phone, entryId: string): Promise<void> {
   const entry = phone.queue.find(entryId);
   if (!entry || !isStuck(entry)) return;
+  if (isDraftSave(entry.command)) await unshareAnswers(phone, entry.command);
   await phone.queue.remove([entryId]);
   publish(phone, dogIdsIn([entry]));
 }

@@ -18,21 +18,22 @@ export function nextToSend({ queue, acknowledged, faulted }: Phone): QueueEntry 
   const stuck: QueueEntry[] = [];
   return queue.all().find((entry) => {
     const { id, refusal } = entry;
-    const aside = Boolean(refusal) || faulted.has(id);
+    if (acknowledged.has(id)) return false;
+    const waits = refusal || faulted.has(id) || stuck.some((earlier) => holdsUp(earlier, entry));
     // Nothing is gained by waiting on an edit to something that is gone.
-    if (aside && refusal?.code !== 'deleted') stuck.push(entry);
-    return !aside && !acknowledged.has(id) && !stuck.some((earlier) => holdsUp(earlier, entry));
+    if (waits && refusal?.code !== 'deleted') stuck.push(entry);
+    return !waits;
   });
 }
 
 async function setAside(phone: Phone, entry: QueueEntry, refusal: Refusal): Promise<void> {
-  if (isDraftSave(entry.command)) {
-    await takeBackDraftSave(phone, entry.id, entry.command);
-  } else if (refusal.code === 'serverFault') {
+  if (refusal.code === 'serverFault') {
     phone.faulted.add(entry.id);
     if (entry.faulted) return;
     await phone.queue.put([{ ...entry, faulted: true }]);
     phone.onEvent({ type: 'notSent', entry });
+  } else if (isDraftSave(entry.command)) {
+    await takeBackDraftSave(phone, entry.id, entry.command);
   } else {
     const refused = { ...entry, faulted: undefined, refusal: refusal.toJSON() };
     await phone.queue.put([refused]);

@@ -13,9 +13,9 @@ export const isStuck = ({ refusal, faulted }: QueueEntry) => Boolean(refusal ?? 
 export function changesIn(queue: QueueEntry[]): QueueEntry[] {
   const intakes = queue.filter(({ command }) => isPartOfIntake(command));
   const latest = new Map(intakes.map(({ id, command }) => [subjectOf(command).id, id]));
-  return queue.filter(
-    ({ id, command }) => !isDraftSave(command) || latest.get(command.dogId) === id,
-  );
+  const isSuperseded = ({ id, command }: QueueEntry) =>
+    isDraftSave(command) && latest.get(command.dogId) !== id;
+  return queue.filter((entry) => isStuck(entry) || !isSuperseded(entry));
 }
 
 /** Counts what exists only on this phone, and would go with its copy. */
