@@ -1,13 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import {
   button,
+  chip,
   field,
   heading,
   openDogNamed,
+  openTab,
   signIn,
   submitSignIn,
   text,
 } from '../support/app.ts';
+import { finishIntake, jumpToStep, startIntake } from '../support/intake.ts';
+import { alertCards } from '../support/medical.ts';
 import { goOffline, goOnline } from '../support/offline.ts';
 import { newTeammate } from '../support/people.ts';
 import { expect, test } from '../support/test.ts';
@@ -155,4 +159,24 @@ test("a new phone shows the server's counts and dogs until its first pull ends",
   await goOnline(page);
   await page.reload();
   await openDogNamed(page, 'Biscuit');
+});
+
+test("during its first pull, a phone's own work counts beside the server's alerts", async ({
+  page,
+  admin,
+}) => {
+  await admin.addDog({ name: 'Biscuit', records: [{ type: 'hwTest', result: 'positive' }] });
+  await page.context().route('**/sync*', () => {});
+  await submitSignIn(page, admin);
+  await expect(alertCards(page)).toHaveCount(1);
+  await openTab(page, 'Dogs');
+  await expect(page.getByRole('searchbox')).toBeVisible();
+
+  await startIntake(page, 'Hank');
+  await jumpToStep(page, 3);
+  await chip(page, 'Positive').click();
+  await finishIntake(page);
+  await button(page, 'Back').click();
+  await openTab(page, 'Dashboard');
+  await expect(alertCards(page)).toHaveCount(2);
 });

@@ -1,6 +1,6 @@
-import { careReminders, heartwormAlerts, unscheduledDogs } from '@dogear/domain';
+import { byUrgency, careReminders, heartwormAlerts, unscheduledDogs } from '@dogear/domain';
 import { useMemo } from 'react';
-import { useAllDogs } from './use-rescue';
+import { useAllDogs, useRescue } from './use-rescue';
 import { useToday } from './use-today';
 import { useUntilComplete } from './use-until-complete';
 
@@ -11,10 +11,11 @@ export function useHeartwormAlerts() {
   const dogs = useAllDogs();
   const today = useToday();
   const fromServer = useUntilComplete('alerts', { query: { today } });
-  return useMemo(
-    () => keyedByRecord(fromServer ?? heartwormAlerts(dogs, today)),
-    [dogs, fromServer, today],
-  );
+  const held = useRescue(({ dogsById }) => dogsById);
+  return useMemo(() => {
+    const notPulled = fromServer?.filter(({ dogId }) => !held.has(dogId)) ?? [];
+    return keyedByRecord([...heartwormAlerts(dogs, today), ...notPulled].sort(byUrgency));
+  }, [dogs, held, fromServer, today]);
 }
 
 export function useUnscheduledDogs() {

@@ -30,6 +30,7 @@ export function DogList({ status, onFilter, openDogId }: DogListProps) {
   const [typed, setTyped] = useState('');
   const dogs = useDogSearch(status, typed);
   const hasDogs = useHasDogs();
+  const narrowed = Boolean(status || typed);
   const renderDog = useCallback(
     ({ item }: { item: DogSummary }) => (
       <DogCard dog={item} selected={item.id === openDogId} onOpen={go.toDog} />
@@ -47,7 +48,7 @@ export function DogList({ status, onFilter, openDogId }: DogListProps) {
       icon="magnify"
       title={t('dogs.list.noMatch')}
       body={t('dogs.list.noMatchBody')}
-      action={status || typed ? { label: t('dogs.list.showAll'), onPress: showAll } : undefined}
+      action={narrowed ? { label: t('dogs.list.showAll'), onPress: showAll } : undefined}
     />
   );
   return (
@@ -65,7 +66,7 @@ export function DogList({ status, onFilter, openDogId }: DogListProps) {
       renderItem={renderDog}
       empty={hasDogs ? noMatch : <NoDogs />}
     >
-      {hasDogs && (
+      {(hasDogs || dogs.length > 0 || narrowed) && (
         <>
           <SearchField hint={t('dogs.list.search')} value={typed} onChange={setTyped} />
           <Chips
@@ -76,7 +77,7 @@ export function DogList({ status, onFilter, openDogId }: DogListProps) {
           />
         </>
       )}
-      {!status && !typed && <DraftList />}
+      {!narrowed && <DraftList />}
       {dogs.length > 0 && <ListTotal text={t('dogs.list.total', { count: dogs.length })} />}
     </ListPage>
   );

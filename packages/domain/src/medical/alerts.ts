@@ -23,6 +23,11 @@ export interface AlertSource {
   heartwormDues: HeartwormDue[];
 }
 
+export const byUrgency = (a: HeartwormAlert, b: HeartwormAlert) =>
+  Number(b.level === 'overdue') - Number(a.level === 'overdue') ||
+  compareText(a.dueDate, b.dueDate) ||
+  compareText(a.recordId, b.recordId);
+
 /** The one source of the Dashboard's alerts, the list's icon and `GET /alerts`. */
 export function heartwormAlerts(dogs: Iterable<AlertSource>, today: Day): HeartwormAlert[] {
   const horizon = addSpan(today, { days: DUE_SOON_DAYS });
@@ -39,10 +44,5 @@ export function heartwormAlerts(dogs: Iterable<AlertSource>, today: Day): Heartw
       });
     }
   }
-  return alerts.sort(
-    (a, b) =>
-      Number(b.level === 'overdue') - Number(a.level === 'overdue') ||
-      compareText(a.dueDate, b.dueDate) ||
-      compareText(a.recordId, b.recordId),
-  );
+  return alerts.sort(byUrgency);
 }
