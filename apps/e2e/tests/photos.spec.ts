@@ -89,6 +89,11 @@ test('an upload is marked failed after three tries, and Retry sends it', async (
   await expect(text(page, 'Upload failed')).toBeVisible();
   expect(tries).toBe(3);
 
+  await button(page, /needs a look/).click();
+  await button(page, 'Remove').click();
+  await button(page.getByRole('dialog', { name: 'Remove this picture?' }), 'Cancel').click();
+  await button(page, 'Back').click();
+
   await page.unroute(UPLOAD);
   await button(page, 'Retry').click();
   await expect.poll(dog.storedLabels).toEqual(['photo']);

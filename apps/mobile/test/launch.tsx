@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { createFakeBackend } from '@dogear/dev/fake';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '@/App';
 import { useSession } from '@/stores/session';
 
-export const tap = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+export async function tap(name: string | RegExp, role = 'button') {
+  const target = await screen.findByRole(role, { name });
+  await waitFor(() => expect(target).not.toHaveStyle({ pointerEvents: 'none' }));
+  fireEvent.press(target);
+}
 
 export const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);

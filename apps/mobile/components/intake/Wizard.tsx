@@ -65,7 +65,13 @@ export function Wizard({ draftId, sameSourceAs }: { draftId: string; sameSourceA
       closeLabel={t(standing === 'new' ? 'common.close' : 'intake.close')}
       scrollRef={scroll}
       actions={standing !== 'new' && <DiscardDraftButton draftId={draftId} onDiscard={discard} />}
-      footer={<StepButtons forward={forward} onBack={step > 1 && (() => intake.goTo(step - 1))} />}
+      footer={
+        <StepButtons
+          forward={forward}
+          beforeFinish={step === INTAKE_STEPS - 1}
+          onBack={step > 1 && (() => intake.goTo(step - 1))}
+        />
+      }
     >
       <SheetBody sheet={intake.sheet} scrollRef={scroll}>
         <StepBar step={step} onJump={intake.goTo}>

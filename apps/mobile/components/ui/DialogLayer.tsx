@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View, type ViewStyle } from 'react-native';
 import { size } from '@/theme/tokens';
 
@@ -14,6 +15,9 @@ export const COVERS_SYSTEM_SCREENS: boolean = false;
 
 /** Lifts a dialog over the app and clear of the keyboard, and keeps the focus inside it. */
 export function DialogLayer({ label, onClose, children }: DialogLayerProps) {
+  // A browser's Back changes the screen underneath. Some dialogs belong to no screen.
+  const screen = useContext(NavigationContext);
+  useEffect(() => screen?.addListener('blur', onClose), [screen, onClose]);
   return (
     <Modal
       transparent

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { t } from '@/lib/i18n';
 import { AppDialog, type AppDialogProps } from './AppDialog';
 import { Callout } from './Callout';
@@ -7,7 +8,7 @@ import { DiscardDialog } from './DiscardDialog';
 
 interface FormDialogProps extends Omit<AppDialogProps, 'confirm'> {
   /** From `useDialogForm`. */
-  form: { save: () => void; saving: boolean; failure: string | null };
+  form: { save: () => void; saving: boolean; mayLeave: () => boolean; failure: string | null };
   saveLabel?: string;
   /** What the user has written in their own words, which closing asks about. */
   writing?: () => string | null;
@@ -22,6 +23,12 @@ export function FormDialog({
   ...dialog
 }: FormDialogProps) {
   const [leaving, setLeaving] = useState(false);
+  const hasWriting = () => Boolean(writing?.()?.trim());
+  useLeaveGuard(
+    Boolean(writing),
+    () => hasWriting() && !form.mayLeave(),
+    () => setLeaving(true),
+  );
 
   function save() {
     // With the keyboard up, a message at the top would be scrolled out of sight.
@@ -32,7 +39,7 @@ export function FormDialog({
   return (
     <AppDialog
       {...dialog}
-      onClose={() => (writing?.()?.trim() ? setLeaving(true) : onClose())}
+      onClose={() => (hasWriting() ? setLeaving(true) : onClose())}
       confirm={{ label: saveLabel, busy: form.saving, onPress: save }}
     >
       {form.failure && <Callout tone="danger" icon="alert-circle-outline" text={form.failure} />}

@@ -1,6 +1,7 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import type { NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 import { useStack } from '@/hooks/use-go';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { t } from '@/lib/i18n';
 import { ActionButton } from './ActionButton';
 import { DiscardDialog } from './DiscardDialog';
@@ -29,9 +30,7 @@ export function FormPage({
 }: FormPageProps) {
   const stack = useStack();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  usePreventRemove(form.formState.isDirty, ({ data: { action } }) =>
-    form.mayLeave() ? stack.dispatch(action) : setLeaving(action),
-  );
+  useLeaveGuard(form.formState.isDirty, () => !form.mayLeave(), setLeaving);
 
   return (
     <Page
