@@ -17,6 +17,16 @@ test('a double tap on the last Next does not finish the intake', async ({ page, 
     .toMatchObject([{ intake: { step: 5 } }]);
 });
 
+test('an intake dated before the birth is questioned', async ({ page, admin }) => {
+  await signIn(page, admin);
+  await startIntake(page, 'Biscuit');
+  await field(page, 'Age or birth date').fill('3/14/2025');
+  await jumpToStep(page, 2);
+  await expect(field(page, 'Intake date')).toHaveAccessibleDescription('');
+  await field(page, 'Intake date').fill('3/13/2025');
+  await expect(field(page, 'Intake date')).toHaveAccessibleDescription(/born, on Mar 14, 2025/);
+});
+
 test.describe('with an applicant', () => {
   test.beforeEach(async ({ page, admin }) => {
     const { id: dogId } = await admin.addDog({ name: 'Biscuit' });
@@ -41,6 +51,15 @@ test.describe('with an applicant', () => {
     await page.goBack();
     await expect(page.getByRole('dialog')).toBeHidden();
     await expect(heading(page, 'Second Chance Dogs')).toBeVisible();
+  });
+
+  test('an adoption dated before the intake is questioned', async ({ page }) => {
+    await openDogNamed(page, 'Biscuit');
+    await button(page, 'Mark adopted').click();
+    await field(page, 'Adoption date').fill('1/7/2020');
+    await expect(field(page, 'Adoption date')).toHaveAccessibleDescription(
+      /before this dog was taken in/,
+    );
   });
 
   test('closing the tab on a form with typing asks first', async ({ page }) => {

@@ -2,15 +2,15 @@ import { daySchema, type RawAnswers } from '@dogear/domain';
 import { useContext, useEffect, useRef } from 'react';
 import { View, type TextInput } from 'react-native';
 import { Chips, type Choice } from '@/components/ui/Chips';
-import { DateField } from '@/components/ui/DateField';
+import { DateField, type DateFieldProps } from '@/components/ui/DateField';
 import { Field } from '@/components/ui/Field';
-import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { TextField } from '@/components/ui/TextField';
 import { useAnswer, useAnswerSheet, useSheet } from '@/hooks/use-answer';
 import { spellDay } from '@/lib/wording/dates';
 import { shownError } from '@/stores/answer-sheet';
 import { RevealContext } from './SheetBody';
 
-export interface AnswerTextProps extends Omit<TextFieldProps, 'value' | 'onChange' | 'error'> {
+export interface AnswerTextProps extends Omit<DateFieldProps, 'value' | 'onChange' | 'error'> {
   name: string;
   /** It takes a date, typed or picked. */
   dated?: boolean;

@@ -1,7 +1,7 @@
-import { readProfile, type Day, type RawAnswers } from '@dogear/domain';
+import type { Aged, Day } from '@dogear/domain';
 import { Panel } from '@/components/ui/Panel';
-import { useAnswer } from '@/hooks/use-answer';
 import { useToday } from '@/hooks/use-today';
+import { useTypedAge } from '@/hooks/use-typed-age';
 import { t } from '@/lib/i18n';
 import { spellDay } from '@/lib/wording/dates';
 import { spellAge } from '@/lib/wording/dogs';
@@ -11,8 +11,7 @@ import { MicrochipAnswer } from './MicrochipAnswer';
 import { LooksAnswer } from './SuggestedAnswer';
 import { WeightAnswer } from './WeightAnswer';
 
-function ageHint(answers: RawAnswers, today: Day): string {
-  const { ageText = null, birthDate = null } = readProfile(answers, today).profile;
+function ageHint({ ageText, birthDate }: Aged, today: Day): string {
   if (!birthDate) return t(ageText ? 'intake.identity.ageAsWritten' : 'intake.identity.ageHint');
   return ageText
     ? t('intake.identity.bornAbout', { day: spellDay(birthDate) })
@@ -20,7 +19,6 @@ function ageHint(answers: RawAnswers, today: Day): string {
 }
 
 function AgeAnswer() {
-  const answers = { ageText: useAnswer('ageText'), bornAbout: useAnswer('bornAbout') };
   return (
     <AnswerText
       dated
@@ -28,7 +26,7 @@ function AgeAnswer() {
       next="weightLb"
       label={t('intake.identity.age')}
       placeholder=""
-      hint={ageHint(answers, useToday())}
+      hint={ageHint(useTypedAge(), useToday())}
     />
   );
 }

@@ -1,12 +1,19 @@
 import { Panel } from '@/components/ui/Panel';
+import { useTypedAge } from '@/hooks/use-typed-age';
 import { t } from '@/lib/i18n';
 import { AnswerChips, AnswerText } from './AnswerFields';
 import { sourceChoices } from './choices';
 
 export function SourceFields() {
+  const { birthDate } = useTypedAge();
   return (
     <Panel>
-      <AnswerText dated name="intakeDate" label={t('dogs.field.intakeDate')} />
+      <AnswerText
+        dated
+        name="intakeDate"
+        label={t('dogs.field.intakeDate')}
+        follows={{ event: 'birth', day: birthDate }}
+      />
       <AnswerChips
         name="sourceType"
         label={t('dogs.field.sourceType')}

@@ -22,6 +22,7 @@ export function AdoptDialog({ file: { dog, records }, adopter, onClose }: AdoptD
       }
       dayLabel={t('placement.adopt.day')}
       noteLabel={null}
+      intakeDate={dog.intakeDate}
       confirmLabel={t('placement.adopt.action')}
       editsOf={({ date }) => ({
         type: 'markAdopted',

@@ -6,7 +6,7 @@ import { MoveDialog } from './MoveDialog';
 
 /** Closes an open file, or reopens a closed one. */
 export function ClosureDialog({
-  dog: { id: dogId, name: dog, status, closed },
+  dog: { id: dogId, name: dog, status, closed, intakeDate },
   onClose,
 }: {
   dog: Dog;
@@ -18,6 +18,7 @@ export function ClosureDialog({
     <MoveDialog
       title={t('placement.closure.reopenTitle', { dog })}
       body={t('placement.closure.reopenBody', { dog, status: t(`dogs.status.${status}`) })}
+      intakeDate={intakeDate}
       confirmLabel={t('dogs.detail.reopenFile')}
       editsOf={({ date, note }) => ({ type: 'reopenFile', dogId, body: { date, note } })}
       done={spellNewStatus(dog, status)}
@@ -28,6 +29,7 @@ export function ClosureDialog({
       title={t('placement.closure.title', { dog })}
       body={t('placement.closure.body')}
       choices={closureKinds.map((value) => ({ value, label: t(`dogs.closure.${value}`) }))}
+      intakeDate={intakeDate}
       confirmLabel={t('dogs.detail.closeFile')}
       editsOf={({ answer: kind, ...told }) => ({
         type: 'closeFile',

@@ -21,6 +21,7 @@ export function EndApplicationDialog({ file, adopter, onClose }: EndApplicationD
           : t('placement.end.body')
       }
       choices={endReasons.map((value) => ({ value, label: t(`placement.end.${value}`) }))}
+      intakeDate={dog.intakeDate}
       confirmLabel={t('placement.end.action')}
       editsOf={({ answer: reason, ...told }) => ({
         type: 'endApplication',

@@ -31,6 +31,7 @@ export function LeaveAdoptedDialog({ dog, adoptedDate, status, onClose }: LeaveA
       choices={choices}
       dayLabel={t('placement.leave.day')}
       noteLabel={t('placement.reason')}
+      intakeDate={dog.intakeDate}
       confirmLabel={t('placement.leave.action')}
       editsOf={({ answer: reason, ...told }) => ({
         type: 'updateDog',

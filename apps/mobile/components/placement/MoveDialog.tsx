@@ -1,3 +1,4 @@
+import type { Day } from '@dogear/domain';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Chips, type Choice } from '@/components/ui/Chips';
@@ -18,6 +19,7 @@ interface MoveDialogProps<Answer extends string> extends MoveFormOptions<Answer>
   body: string;
   confirmLabel: string;
   choices?: MoveChoice<Answer>[];
+  intakeDate: Day;
   dayLabel?: string;
   /** Null for no note. */
   noteLabel?: string | null;
@@ -31,6 +33,7 @@ export function MoveDialog<Answer extends string>({
   body,
   confirmLabel,
   choices,
+  intakeDate,
   dayLabel = t('placement.day'),
   noteLabel = t('placement.note'),
   children,
@@ -64,7 +67,14 @@ export function MoveDialog<Answer extends string>({
           <Chips label={question} choices={choices} value={answer.value} onChange={choose} />
         </Field>
       )}
-      {!chosen?.dayless && <FormDate control={control} name="date" label={dayLabel} />}
+      {!chosen?.dayless && (
+        <FormDate
+          control={control}
+          name="date"
+          label={dayLabel}
+          follows={{ event: 'intake', day: intakeDate }}
+        />
+      )}
       {noteLabel && <FormText control={control} name="note" label={noteLabel} keyboard="notes" />}
     </FormDialog>
   );

@@ -4,7 +4,7 @@ import { spellNewStatus } from '@/lib/wording/placement';
 import { MoveDialog } from './MoveDialog';
 
 interface RemoveFosterDialogProps {
-  dog: Pick<Dog, 'id' | 'name'>;
+  dog: Pick<Dog, 'id' | 'name' | 'intakeDate'>;
   fosterName: string;
   onClose: () => void;
 }
@@ -14,6 +14,7 @@ export function RemoveFosterDialog({ dog, fosterName, onClose }: RemoveFosterDia
     <MoveDialog
       title={t('fosters.remove.title', { dog: dog.name, name: fosterName })}
       body={t('fosters.remove.body', { dog: dog.name })}
+      intakeDate={dog.intakeDate}
       confirmLabel={t('common.remove')}
       editsOf={({ date, note }) => ({ type: 'removeFoster', dogId: dog.id, body: { date, note } })}
       done={spellNewStatus(dog.name, 'OnHold')}

@@ -1,4 +1,4 @@
-import { dateOf, dayOf, readTypedDay } from '@dogear/domain';
+import { dateOf, dayOf, readTypedDay, type Day } from '@dogear/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
@@ -13,14 +13,21 @@ registerTranslation('en', en);
 
 export interface DateFieldProps extends TextFieldProps {
   allowFuture?: boolean;
+  /** An earlier date is questioned but allowed, since it may be this other one that is wrong. */
+  follows?: { event: 'birth' | 'intake'; day?: Day | null };
 }
 
 /** A date, typed or picked. The value is its text, which `typedDay` of the domain reads. */
-export function DateField({ allowFuture, onBlur, ...field }: DateFieldProps) {
+export function DateField({ allowFuture, follows, onBlur, ...field }: DateFieldProps) {
   const today = useToday();
   const [picking, setPicking] = useState(false);
   const read = readTypedDay(field.value, today);
   const day = 'day' in read ? read.day : null;
+  const doubt = day &&
+    follows?.day &&
+    day < follows.day && {
+      hint: t(`common.date.before.${follows.event}`, { day: spellDay(follows.day) }),
+    };
 
   function spellOut() {
     // Showing the month by name lets the user see how 3/4 was understood.
@@ -44,6 +51,7 @@ export function DateField({ allowFuture, onBlur, ...field }: DateFieldProps) {
           />
         }
         {...field}
+        {...doubt}
       />
       {picking && (
         <AppDialog flush title={field.label} onClose={() => setPicking(false)}>
