@@ -103,8 +103,8 @@ describe('a positive test of unknown date, entered today', () => {
   it('is not answered by any other earlier treatment', () =>
     expect(tasksWith(shot)).toEqual(['hwTreatment', 'positive']));
 
-  it('is cleared by a negative of today, and not by an earlier one', () => {
-    expect(tasksWith(tested('negative', TODAY))).toEqual([]);
+  it('is cleared by no negative that may have come before it', () => {
+    expect(tasksWith(tested('negative', TODAY))).toEqual(['positive']);
     expect(tasksWith(tested('negative', '2026-06-14'))).toEqual(['positive']);
   });
 });

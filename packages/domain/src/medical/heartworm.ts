@@ -29,10 +29,6 @@ export const isClearingTest = ({ type, result, name, dateUnknown }: MedicalRecor
 export const openSteps = (records: MedicalRecord[]) =>
   openRecords(records).filter(isTreatmentRecord);
 
-/** An undated test carries the day on which it was entered, and was taken before that. */
-const cameAfter = (test: MedicalRecord, { date }: MedicalRecord) =>
-  test.dateUnknown ? date >= test.date : date > test.date;
-
 /** The day from which treatment answers a test. An undated one came before what was given for it. */
 function treatableFrom(test: MedicalRecord, records: MedicalRecord[]): Day {
   const given =
@@ -44,7 +40,7 @@ function treatableFrom(test: MedicalRecord, records: MedicalRecord[]): Day {
 export function standingPositives(records: MedicalRecord[]): MedicalRecord[] {
   return records
     .filter(isPositiveTest)
-    .filter((test) => !records.some((other) => cameAfter(test, other) && isClearingTest(other)))
+    .filter((test) => !records.some((other) => other.date > test.date && isClearingTest(other)))
     .sort((a, b) => compareText(a.date, b.date) || compareText(a.id, b.id));
 }
 
